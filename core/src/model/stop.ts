@@ -48,13 +48,13 @@ export const stopSchema = stampedSchema
   });
 export type Stop = z.infer<typeof stopSchema>;
 
-export const stopStatusSchema = z.enum(['pending', 'done', 'failed', 'skipped']);
-export type StopStatus = z.infer<typeof stopStatusSchema>;
+export const outcomeStatusSchema = z.enum(['pending', 'done', 'failed', 'skipped']);
+export type OutcomeStatus = z.infer<typeof outcomeStatusSchema>;
 
 /** What happened at a stop. It has the stop's id and a stamp of its own. */
 export const outcomeSchema = stampedSchema.extend({
   routeId: z.uuid(),
-  status: stopStatusSchema,
+  status: outcomeStatusSchema,
   arrivedAt: instantSchema.nullable(),
   completedAt: instantSchema.nullable(),
 });
