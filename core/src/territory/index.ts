@@ -1,0 +1,2 @@
+export * from './containsPoint';
+export type { Outline } from './outline';
