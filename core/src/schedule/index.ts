@@ -1,0 +1,4 @@
+export * from './clockTime';
+export * from './estimate';
+export * from './routeClock';
+export * from './timetable';
