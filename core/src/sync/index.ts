@@ -1,0 +1,3 @@
+export * from './edits';
+export * from './records';
+export { emptyReplica, unsyncedCount, type Replica } from './replica';
