@@ -1,0 +1,51 @@
+import { sql } from 'drizzle-orm';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './account/routes';
+import { createCodeDesk } from './auth/codeDesk';
+import { requireBearerToken } from './auth/guard';
+import { authRoutes } from './auth/routes';
+import { createSessionKeeper } from './auth/sessionKeeper';
+import type { Settings } from './config/settings';
+import type { Database } from './db/database';
+import { refusal, replyWithError } from './http/errorReplies';
+import { privateLogger, type LogOptions } from './http/logging';
+import type { Mailer } from './mail/mailer';
+
+/** A route that needs more says so itself. */
+const DEFAULT_BODY_LIMIT = 64 * 1024;
+
+export interface AppParts {
+  settings: Settings;
+  db: Database;
+  mailer: Mailer;
+  secret: string;
+  logStream?: LogOptions['stream'];
+}
+
+/** The whole HTTP API, the same in every mode. */
+export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
+  const { settings, db, mailer, secret } = parts;
+  const app = Fastify({
+    logger: privateLogger({ level: settings.LOG_LEVEL, stream: parts.logStream }),
+    bodyLimit: DEFAULT_BODY_LIMIT,
+    trustProxy: settings.TRUSTED_PROXIES,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler(() => Promise.reject(refusal(404)));
+
+  const codes = createCodeDesk(db, mailer, secret);
+  const sessions = await createSessionKeeper(db, secret);
+  requireBearerToken(app, sessions);
+
+  app.get('/health', { config: { public: true } }, async () => {
+    await db.execute(sql`SELECT 1`);
+    return { status: 'ok' };
+  });
+  app.register(authRoutes, { db, codes, sessions });
+  app.register(accountRoutes, { db });
+  return app;
+}

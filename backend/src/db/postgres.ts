@@ -1,0 +1,16 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Connection } from './database';
+import { migrate } from './migrate';
+
+const ignore = () => {};
+
+/** A migrated pool on a PostgreSQL server. It reconnects by itself after an outage. */
+export async function openPostgres(url: string): Promise<Connection> {
+  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
+  // A dropped connection fails its query and leaves the pool; unheard, it would end the process.
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const db = drizzle({ client: pool });
+  await migrate(db);
+  return { db, close: () => pool.end() };
+}

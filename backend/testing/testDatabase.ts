@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import type { Connection } from '../src/db/database';
+import { openPglite } from '../src/db/embedded';
+import { openPostgres } from '../src/db/postgres';
+
+/** A PostgreSQL server on which tests may create databases. */
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
+
+async function administer(serverUrl: string, statement: string): Promise<void> {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty database of its own on a real server. */
+export async function createScratchDatabase(serverUrl: string) {
+  const name = `multistop_test_${randomUUID().replaceAll('-', '')}`;
+  await administer(serverUrl, `CREATE DATABASE ${name}`);
+  const url = Object.assign(new URL(serverUrl), { pathname: name }).href;
+  return { url, drop: () => administer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
+}
+
+/** A new, migrated database: in memory, or on the server that TEST_DATABASE_URL names. */
+export async function openTestDatabase(): Promise<Connection> {
+  if (!TEST_DATABASE_URL) return openPglite();
+  const { url, drop } = await createScratchDatabase(TEST_DATABASE_URL);
+  const { db, close } = await openPostgres(url);
+  return { db, close: () => close().then(drop) };
+}
