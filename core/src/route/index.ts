@@ -7,3 +7,4 @@ export * from './pastPlaces';
 export * from './refusal';
 export * from './routes';
 export * from './stops';
+export * from './searchDraft';

@@ -1,0 +1,3 @@
+export { changesFrom } from './fields';
+export * from './routeForm';
+export * from './stopForm';

@@ -1,0 +1,122 @@
+import { expectAccessible, snap } from './support/audit';
+import { minutesOf } from './support/driver';
+import { expect, test } from './support/fixtures';
+import { planDay } from './support/plannedDay';
+
+const card = (driver) => driver.byId('current-stop');
+
+test('check 10: Done on every stop completes the route, on buttons that never move', async ({
+  driver,
+  page,
+}) => {
+  await planDay(driver, 4);
+  const titles = await driver.titles();
+  await driver.editStop(titles[0], {
+    Label: 'Order 1042',
+    Notes: 'Side gate, code 4471',
+    'Customer phone': '(718) 555-0100',
+  });
+  await driver.startDriving();
+  await expect(card(driver)).toContainText('Side gate, code 4471');
+  await snap(page, 'drive');
+  await expectAccessible(page);
+
+  const places = new Set();
+  for (const title of titles) {
+    await expect(card(driver)).toContainText(title);
+    places.add(
+      await driver
+        .button('Done')
+        .evaluate((done) => `${done.offsetLeft} ${done.parentElement.getBoundingClientRect().y}`),
+    );
+    await driver.tap('Done');
+  }
+  expect(places.size).toBe(1);
+  await expect(driver.byId('count-done')).toContainText('4');
+  await snap(page, 'drive-completed');
+
+  await driver.tap('Undo');
+  await expect(card(driver)).toContainText(titles[3]);
+  await driver.tap('Done');
+  await driver.tap('Back to routes');
+  await expect(driver.byId('route-card')).toContainText('Completed');
+});
+
+test('Arrive stays, a double tap counts once, and Failed and Skip advance', async ({
+  driver,
+  page,
+}) => {
+  await planDay(driver, 4);
+  const titles = await driver.titles();
+  await driver.startDriving();
+  await driver.tap('Arrive');
+  await expect(card(driver)).toContainText('Arrived');
+  await expect(card(driver)).toContainText(titles[0]);
+
+  await driver.button('Done').dblclick({ delay: 20 });
+  await expect(driver.text('1 of 4 done')).toBeVisible();
+  await snap(page, 'drive-undo');
+  await driver.tap('Failed');
+  await driver.tap('Skip');
+  await expect(card(driver)).toContainText(titles[3]);
+  await driver.tap(/Finished \(3\)/);
+  await expect(driver.byId('finished-row')).toHaveText([/Skipped/, /Failed/, /Done/]);
+});
+
+test('numbers stay on their parcels through Make next and a late addition', async ({ driver }) => {
+  const { spare } = await planDay(driver, 3);
+  const titles = await driver.titles();
+  await driver.startDriving();
+  await driver.row(titles[2]).click();
+  await driver.tap('Make this next');
+  await expect(card(driver).getByTestId('stop-number')).toHaveText('3');
+
+  await driver.tap('Edit route');
+  await driver.addStop(spare[0]);
+  await driver.untilPlanned();
+  for (const [index, title] of [...titles, spare[0]].entries()) {
+    await expect(driver.row(title).getByTestId('stop-number')).toHaveText(String(index + 1));
+  }
+  await driver.tap('Resume');
+  await expect(card(driver)).toContainText(titles[2]);
+});
+
+test('Navigate and Text ETA hand off, and ETAs follow the clock on return', async ({
+  driver,
+  page,
+}) => {
+  await planDay(driver, 1);
+  await driver.editStop((await driver.titles())[0], { 'Customer phone': '718 555 0100' });
+  await driver.startDriving();
+  await page.evaluate(() => (window.open = (url) => ((window.opened = url), null)));
+  const opened = () => page.evaluate(() => decodeURIComponent(window.opened));
+  const eta = () => card(driver).getByTestId('stop-time').textContent();
+
+  await driver.tap('Navigate');
+  expect(await opened()).toMatch(/destination=-?\d+\.\d{6},-?\d+\.\d{6}$/);
+  await driver.tap('Text ETA');
+  expect(await opened()).toBe(
+    `sms:7185550100?body=Your delivery should arrive at about ${await eta()}.`,
+  );
+
+  const before = minutesOf(await eta());
+  await page.evaluate(() => {
+    const { now } = Date;
+    Date.now = () => now() + 2 * 3_600_000;
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await expect
+    .poll(async () => (minutesOf(await eta()) - before + 1440) % 1440)
+    .toBeGreaterThan(90);
+});
+
+test('starting a route planned for another day offers to move it', async ({ driver }) => {
+  await planDay(driver, 1);
+  await driver.tap('Settings');
+  await driver.field('Date').fill('2020-02-03');
+  await driver.tap('Save');
+  await driver.tap('Start');
+  await driver.tap('Move to today');
+  await driver.tap('Edit route');
+  await expect(driver.text(/^Start · /)).not.toContainText('Mon, Feb 3');
+});

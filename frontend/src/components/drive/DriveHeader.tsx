@@ -1,0 +1,46 @@
+import type { Route } from '@multistop/core/model';
+import type { Timetable } from '@multistop/core/schedule';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { palette, space } from '@/constants/theme';
+import { showEta } from '@/src/services/device/locale';
+import { BarHeader, IconButton, layout, Pill, ProgressBar, Txt } from '../ui';
+
+export function DriveHeader({ route, table }: { route: Route; table: Timetable }) {
+  const navigation = useNavigation();
+  const { finished, pending, finishAt, estimated } = table;
+  const total = finished.length + pending.length;
+  const underWay = pending.length > 0;
+  return (
+    <View style={styles.header}>
+      <BarHeader
+        title={route.name}
+        right={
+          <IconButton
+            icon="list-outline"
+            label="Edit route"
+            style={styles.edit}
+            onPress={() => navigation.navigate('RouteEditor', { routeId: route.id }, { pop: true })}
+          />
+        }
+      />
+      <View style={styles.progress}>
+        <View style={[layout.row, styles.figures]}>
+          <Txt kind="label" style={layout.fill}>
+            {finished.length} of {total} done
+          </Txt>
+          {underWay && estimated && <Pill compact tone="caution" label="estimated" />}
+          {underWay && finishAt !== null && <Txt kind="note">Ends {showEta(finishAt, route)}</Txt>}
+        </View>
+        <ProgressBar label="Stops finished" fraction={total > 0 ? finished.length / total : 0} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: palette.card },
+  edit: { marginRight: -space.md },
+  progress: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
+  figures: { minHeight: 20 },
+});

@@ -1,0 +1,72 @@
+import type { Point, Route } from '@multistop/core/model';
+import { endOf } from '@multistop/core/route';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useState } from 'react';
+import { View } from 'react-native';
+import { TOUCH_TARGET } from '@/constants/theme';
+import { showClockTime, showDay, showEta } from '@/src/services/device/locale';
+import { useAppDispatch } from '@/src/store/hooks';
+import { saveSettings } from '@/src/store/routeSettings';
+import { PlacePicker } from '../search/PlacePicker';
+import { ItineraryRow } from '../stops/ItineraryRow';
+import { NumberDisc } from '../stops/NumberDisc';
+import { splitAddress } from '../stops/splitAddress';
+
+export const StartRow = memo(function StartRow({ route, near }: { route: Route; near?: Point }) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [picking, setPicking] = useState(false);
+  if (route.start) {
+    return (
+      <ItineraryRow
+        marker={<NumberDisc icon="home" tone="notice" />}
+        title={splitAddress(route.start.address)[0]}
+        detail={`Start · ${showDay(route.date)}`}
+        time={showClockTime(route.startTime)}
+        trailing={<HandleGap />}
+        onPress={() => navigation.navigate('RouteSettings', { routeId: route.id })}
+      />
+    );
+  }
+  return (
+    <>
+      <ItineraryRow
+        highlighted
+        marker={<NumberDisc icon="home" tone="notice" />}
+        title="Set a start to see ETAs"
+        detail="Your location, or an address"
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <PlacePicker
+          title="Start location"
+          near={near}
+          onClose={() => setPicking(false)}
+          onPick={({ address, lat, lon }) => {
+            setPicking(false);
+            dispatch(saveSettings(route.id, { start: { address, lat, lon } }));
+          }}
+        />
+      )}
+    </>
+  );
+});
+
+export function EndRow({ route, finishAt }: { route: Route; finishAt: number | null }) {
+  const navigation = useNavigation();
+  const end = endOf(route);
+  const endTitle = route.returnToStart ? 'Back to start' : end && splitAddress(end.address)[0];
+  return (
+    <ItineraryRow
+      marker={<NumberDisc icon="flag" tone="notice" />}
+      title={endTitle ?? 'End at the last stop'}
+      detail={end ? 'End' : 'Tap to return to the start, or end elsewhere'}
+      time={finishAt === null ? '' : showEta(finishAt, route)}
+      trailing={<HandleGap />}
+      onPress={() => navigation.navigate('RouteSettings', { routeId: route.id })}
+    />
+  );
+}
+
+/** Lines the time up with those of rows that have a drag handle. */
+const HandleGap = () => <View style={{ width: TOUCH_TARGET }} />;

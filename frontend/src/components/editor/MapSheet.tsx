@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { corner, depth, mapColors, palette, tones, TOUCH_TARGET } from '@/constants/theme';
+import { layout } from '../ui';
+
+/** The sheet's share of the height when low, resting and tall. */
+const RESTS = [0.22, 0.6, 0.9] as const;
+const SETTLE = { duration: 220 };
+
+interface Props {
+  map: ReactNode;
+  /** Sits on the handle. */
+  summary: ReactNode;
+  children: ReactNode;
+}
+
+/** A map with a sheet over its lower part. Only the handle drags, so the list scrolls freely. */
+export function MapSheet({ map, summary, children }: Props) {
+  const [height, setHeight] = useState(0);
+  const [rest, setRest] = useState<number>(RESTS[1]);
+  const share = useSharedValue<number>(RESTS[1]);
+  const settle = (at: number) => {
+    share.set(withTiming(at, SETTLE));
+    setRest(at);
+  };
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-8, 8])
+    .onChange(({ changeY }) => {
+      share.set((now) => Math.min(RESTS[2], Math.max(RESTS[0], now - changeY / height)));
+    })
+    .onEnd(({ velocityY }) => {
+      const aim = share.get() - (velocityY * 0.15) / height;
+      settle(RESTS.reduce((a, b) => (Math.abs(b - aim) < Math.abs(a - aim) ? b : a)));
+    });
+  const toggle = () => settle(rest === RESTS[1] ? RESTS[2] : RESTS[1]);
+  const tap = Gesture.Tap().runOnJS(true).onStart(toggle);
+  const sized = useAnimatedStyle(() => ({ height: `${share.get() * 100}%` }));
+
+  return (
+    <View
+      style={styles.ground}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View style={layout.fill}>{map}</View>
+      <Animated.View style={[styles.sheet, sized]}>
+        <GestureDetector gesture={Gesture.Exclusive(drag, tap)}>
+          <Pressable
+            role="button"
+            accessibilityHint="Makes the list taller or shorter"
+            aria-expanded={rest === RESTS[2]}
+            onAccessibilityTap={toggle}
+            testID="sheet-handle"
+            style={styles.handle}
+          >
+            <View style={styles.grip} />
+            {summary}
+          </Pressable>
+        </GestureDetector>
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { flex: 1, backgroundColor: mapColors.land },
+  sheet: {
+    borderTopLeftRadius: corner.xl,
+    borderTopRightRadius: corner.xl,
+    backgroundColor: palette.card,
+    boxShadow: depth.sheet,
+  },
+  handle: { minHeight: TOUCH_TARGET, alignItems: 'center', paddingTop: 8, gap: 8 },
+  grip: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: tones.quiet.bright },
+});

@@ -1,0 +1,92 @@
+import type { Point, RouteDoc } from '@multistop/core/model';
+import { placeAt, routeStatus, type StopDraft } from '@multistop/core/route';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { routeStatusLooks } from '@/constants/statusLooks';
+import { useTimetable } from '@/src/hooks/useTimetable';
+import { tick } from '@/src/services/device/haptics';
+import { useAppDispatch } from '@/src/store/hooks';
+import { noticeShown } from '@/src/store/notice';
+import { addStopsToRoute } from '@/src/store/planRoute';
+import { splitAddress } from '../stops/splitAddress';
+import { BarHeader, NoticeToast, Pill, Screen } from '../ui';
+import { EditorMap } from './EditorMap';
+import { MapSheet } from './MapSheet';
+import { OptimizeToast } from './OptimizeToast';
+import { RouteSummary } from './RouteSummary';
+import { StartButton } from './StartButton';
+import { StopList, type StopListHandle } from './StopList';
+import { StopSearch } from './StopSearch';
+import { Toolbar } from './Toolbar';
+
+export function RouteEditor({ doc }: { doc: RouteDoc }) {
+  const { route } = doc;
+  const dispatch = useAppDispatch();
+  const { table, territory } = useTimetable(doc);
+  const list = useRef<StopListHandle>(null);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [searches, setSearches] = useState(0);
+
+  const add = useCallback(
+    (draft: StopDraft, searched = true) => {
+      const result = dispatch(addStopsToRoute(route.id, [draft]));
+      if ('refused' in result) return;
+      tick();
+      dispatch(noticeShown(`Added ${splitAddress(draft.address)[0]}`));
+      setSelectedId(result.ids[0]);
+      if (searched) setSearches((count) => count + 1);
+    },
+    [dispatch, route.id],
+  );
+  const dropPin = useCallback((point: Point) => add(placeAt(point), false), [add]);
+  const selectPin = useCallback((id: string) => {
+    setSelectedId(id);
+    list.current?.scrollToStop(id);
+  }, []);
+
+  // The map catches up after the list, so that a tap never waits for pins.
+  const mapTable = useDeferredValue(table);
+  const mapSelection = useDeferredValue(selectedId);
+  const additions = useDeferredValue(searches);
+
+  return (
+    <Screen
+      selfManaged
+      header={
+        <BarHeader
+          title={route.name}
+          right={<Pill {...routeStatusLooks[routeStatus(doc, territory)]} />}
+        />
+      }
+      footer={<StartButton doc={doc} hasPending={table.pending.length > 0} />}
+    >
+      <StopSearch
+        doc={doc}
+        onAdd={add}
+        notices={
+          <>
+            <OptimizeToast routeId={route.id} />
+            <NoticeToast />
+          </>
+        }
+      >
+        <MapSheet
+          summary={<RouteSummary route={route} table={table} />}
+          map={
+            <EditorMap
+              route={route}
+              table={mapTable}
+              territory={territory}
+              highlightedId={mapSelection ?? (doc.drive ? mapTable.pending[0]?.stop.id : undefined)}
+              additions={additions}
+              onPinPress={selectPin}
+              onLongPress={dropPin}
+            />
+          }
+        >
+          <Toolbar routeId={route.id} locked={route.locked} />
+          <StopList ref={list} doc={doc} table={table} selectedId={selectedId} />
+        </MapSheet>
+      </StopSearch>
+    </Screen>
+  );
+}

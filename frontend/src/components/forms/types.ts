@@ -1,0 +1,9 @@
+export interface WhenFieldProps {
+  label: string;
+  /** `HH:MM` or as typed for a time, `YYYY-MM-DD` for a date; empty when unset. */
+  value: string;
+  onChange: (value: string) => void;
+  error?: string;
+  optional?: boolean;
+  disabled?: boolean;
+}

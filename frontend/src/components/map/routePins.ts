@@ -1,0 +1,27 @@
+import type { Route } from '@multistop/core/model';
+import type { Timetable, Visit } from '@multistop/core/schedule';
+import { outcomeLooks } from '@/constants/statusLooks';
+import type { MapPin } from './types';
+
+/** A route's pins, those that matter most first. `highlightedId` is the current or chosen stop. */
+export function routePins(route: Route, table: Timetable, highlightedId?: string): MapPin[] {
+  const pinOf = ({ stop: { id, lat, lon }, number, status }: Visit): MapPin => {
+    const prominent = id === highlightedId;
+    const tone = prominent ? 'current' : outcomeLooks[status].tone;
+    return { id, lat, lon, label: String(number), tone, prominent };
+  };
+  const end = route.returnToStart ? null : route.end;
+  return [
+    ...(route.start ? [{ ...route.start, id: 'start', label: 'S', tone: 'notice' as const }] : []),
+    ...(end ? [{ ...end, id: 'end', label: 'E', tone: 'notice' as const }] : []),
+    ...table.pending.map(pinOf),
+    ...table.finished.map(pinOf),
+    ...table.setAside.map(({ id, lat, lon }) => ({
+      id,
+      lat,
+      lon,
+      label: '–',
+      tone: 'quiet' as const,
+    })),
+  ];
+}

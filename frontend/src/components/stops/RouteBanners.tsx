@@ -1,0 +1,30 @@
+import type { Route } from '@multistop/core/model';
+import type { Timetable } from '@multistop/core/schedule';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { showClockTime, showCount, showMinutes } from '@/src/services/device/locale';
+import { useAppSelector } from '@/src/store/hooks';
+import { Banner } from '../ui';
+
+/** What is wrong with the plan as a whole. */
+export function RouteBanners({ route, table }: { route: Route; table: Timetable }) {
+  const online = useAppSelector((state) => state.device.online);
+  const lateStops = table.pending.filter((visit) => visit.lateMin > 0).length;
+  const texts = [
+    lateStops > 0 && `${showCount(lateStops, 'stop')} will be late.`,
+    route.endTime !== null &&
+      table.overtimeMin > 0 &&
+      `Finishes ${showMinutes(table.overtimeMin)} after the ${showClockTime(route.endTime)} end time.`,
+    table.estimated && !online && 'No signal: times are estimated until it returns.',
+  ].filter((text) => text !== false);
+  if (texts.length === 0 || table.pending.length === 0) return null;
+  return (
+    <View style={styles.banners}>
+      <Banner tone="caution" text={texts.join(' ')} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banners: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+});

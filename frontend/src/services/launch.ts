@@ -1,0 +1,68 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { AppState } from 'react-native';
+import { onSessionEnded } from '@/src/api/client';
+import { fetchRegion } from '@/src/api/geography';
+import { currentTokens, dropTokens, loadTokens } from '@/src/api/tokens';
+import { connectionChanged } from '@/src/store/device';
+import { openStore } from '@/src/store/openStore';
+import { regionLoaded, sessionRefused } from '@/src/store/session';
+import type { AppStore } from '@/src/store/types';
+import { startBilling } from './billing';
+import { watchConnection } from './device/connection';
+import { startPlanning } from './optimizing';
+import { keyValue } from './storage/keyValue';
+import { startSync } from './sync';
+
+/** Asks which region the backend serves, on each sign-in and return of signal. */
+function followRegion(store: AppStore): () => void {
+  let wasReachable = false;
+  const check = () => {
+    const { session, device } = store.getState();
+    const reachable = session.user !== null && device.online;
+    // Until it answers, the map opens on the stops or the region last seen.
+    if (reachable && !wasReachable) {
+      fetchRegion().then(
+        (region) => store.dispatch(regionLoaded(region)),
+        () => {},
+      );
+    }
+    wasReachable = reachable;
+  };
+  check();
+  return store.subscribe(check);
+}
+
+/** Opens what the phone has saved and starts the services that follow the store. */
+export async function launchApp() {
+  const [{ store, persistor }] = await Promise.all([
+    openStore(keyValue),
+    loadTokens(),
+    // Icons are decoration, and never a reason not to open.
+    Ionicons.loadFont().catch(() => {}),
+  ]);
+
+  // A restored backup has the routes but not the tokens.
+  if (!currentTokens()) store.dispatch(sessionRefused());
+  onSessionEnded(() => {
+    store.dispatch(sessionRefused());
+    void dropTokens();
+  });
+
+  // Timers stop in the background, so don't leave a save waiting for one.
+  const leaving = AppState.addEventListener('change', () => void persistor.flush());
+  const stops = [
+    () => leaving.remove(),
+    watchConnection((online) => store.dispatch(connectionChanged(online))),
+    followRegion(store),
+    startPlanning(store),
+    startSync(store),
+    startBilling(store),
+  ];
+
+  async function shutDown() {
+    for (const stop of stops) stop();
+    persistor.pause();
+    await persistor.flush();
+  }
+  return { store, shutDown };
+}

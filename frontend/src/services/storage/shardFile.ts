@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import type { Entry, KeyValueStore } from './KeyValueStore';
+
+/** Named JSON values. One that is the same object as last time is not written again. */
+export type Shards = Map<string, unknown>;
+
+const PREFIX = 'state:';
+const INDEX_KEY = `${PREFIX}index`;
+
+/** Android can't read a value near 2 MB, and a character takes up to three bytes. */
+const PIECE_LENGTH = 500_000;
+
+const indexSchema = z.object({
+  generation: z.number(),
+  shards: z.record(z.string(), z.tuple([z.number(), z.number()])),
+});
+type Index = z.infer<typeof indexSchema>;
+
+const pieceKeys = (name: string, [generation, pieces]: [number, number]) =>
+  Array.from({ length: pieces }, (_, piece) => `${PREFIX}${name}:${generation}:${piece}`);
+
+function cut(text: string): string[] {
+  const pieces: string[] = [];
+  for (let from = 0; from < text.length;) {
+    let to = from + PIECE_LENGTH;
+    // Half of an emoji would not survive the trip through UTF-8.
+    if ((text.codePointAt(to - 1) ?? 0) > 0xffff) to -= 1;
+    pieces.push(text.slice(from, to));
+    from = to;
+  }
+  return pieces;
+}
+
+/**
+ * Reads every shard, or throws. Writing is only possible through the result, so a failed read can
+ * never lead to an overwrite. Changed shards go under new keys and the index switches to them in
+ * one last write, so an app killed at any point reopens with all of a save or none of it.
+ */
+export async function openShardFile(store: KeyValueStore) {
+  const indexText = await store.get(INDEX_KEY);
+  let index: Index = indexText
+    ? indexSchema.parse(JSON.parse(indexText))
+    : { generation: 0, shards: {} };
+
+  const listed = Object.entries(index.shards).map(([name, at]) => ({
+    name,
+    keys: pieceKeys(name, at),
+  }));
+  const liveKeys = listed.flatMap(({ keys }) => keys);
+  const texts = await store.getMany(liveKeys);
+  if (texts.includes(null)) throw new Error('Part of the saved data is missing.');
+  let stored: Shards = new Map(
+    listed.map(({ name, keys }) => [name, JSON.parse(texts.splice(0, keys.length).join(''))]),
+  );
+
+  // Pieces that a killed app left behind; they go after the next save.
+  const live = new Set([INDEX_KEY, ...liveKeys]);
+  const garbage = new Set(await ownKeys(store));
+  for (const key of live) garbage.delete(key);
+
+  /** One call at a time. */
+  async function write(shards: Shards): Promise<void> {
+    const next: Index = { generation: ++index.generation, shards: {} };
+    const entries: Entry[] = [];
+    for (const [name, value] of shards) {
+      const at = index.shards[name];
+      if (at && stored.get(name) === value) {
+        next.shards[name] = at;
+        continue;
+      }
+      const pieces = cut(JSON.stringify(value));
+      const keys = pieceKeys(name, (next.shards[name] = [next.generation, pieces.length]));
+      keys.forEach((key, piece) => entries.push([key, pieces[piece] ?? '']));
+    }
+    if (entries.length === 0 && shards.size === stored.size) return;
+
+    for (const [key] of entries) garbage.add(key);
+    await store.setThen(entries, [INDEX_KEY, JSON.stringify(next)]);
+    for (const [key] of entries) garbage.delete(key);
+    for (const [name, at] of Object.entries(index.shards)) {
+      if (next.shards[name] !== at) pieceKeys(name, at).forEach((key) => garbage.add(key));
+    }
+    index = next;
+    stored = shards;
+    await store.remove([...garbage]);
+    garbage.clear();
+  }
+
+  return { shards: stored, write };
+}
+
+const ownKeys = async (store: KeyValueStore) =>
+  (await store.keys()).filter((key) => key.startsWith(PREFIX));
+
+export async function eraseShardFile(store: KeyValueStore): Promise<void> {
+  await store.remove(await ownKeys(store));
+}

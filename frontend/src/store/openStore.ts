@@ -1,0 +1,45 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { persistReducer, persistStore, type Persistor } from 'redux-persist';
+import type { KeyValueStore } from '@/src/services/storage/KeyValueStore';
+import { openSavedState, STORE_VERSION } from '@/src/services/storage/savedState';
+import { saveEnded } from './device';
+import { rootReducer, SAVED_SLICES } from './rootReducer';
+import type { AppStore } from './types';
+
+export interface OpenStore {
+  store: AppStore;
+  persistor: Persistor;
+}
+
+/** The store with what was saved. Rejects, having written nothing, if that can't be read. */
+export async function openStore(storage: KeyValueStore): Promise<OpenStore> {
+  // Read before redux-persist starts: it would answer a failed read by saving an empty state.
+  const saved = await openSavedState(storage, (failed) => {
+    if (failed !== store.getState().device.saveFailed) store.dispatch(saveEnded({ failed }));
+  });
+  const reducer = persistReducer(
+    {
+      key: 'root',
+      version: STORE_VERSION,
+      whitelist: SAVED_SLICES,
+      timeout: 0,
+      serialize: false,
+      getStoredState: async () => saved.state,
+      storage: {
+        setItem: (_key, state) => saved.save(state),
+        getItem: async () => saved.state,
+        removeItem: () => saved.save({}),
+      },
+    },
+    rootReducer,
+  );
+  const store = configureStore({
+    reducer,
+    // Both development checks walk every stop on every action.
+    middleware: (defaults) => defaults({ immutableCheck: false, serializableCheck: false }),
+    devTools: false,
+  });
+  return new Promise((resolve) => {
+    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+  });
+}
