@@ -6,11 +6,14 @@ import { createCodeDesk } from './auth/codeDesk';
 import { requireBearerToken } from './auth/guard';
 import { authRoutes } from './auth/routes';
 import { createSessionKeeper } from './auth/sessionKeeper';
+import { sweeper } from './auth/sweeper';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
-import { refusal, replyWithError } from './http/errorReplies';
+import { serveBrowsers } from './http/browsers';
+import { replyWithError } from './http/errorReplies';
 import { privateLogger, type LogOptions } from './http/logging';
 import type { Mailer } from './mail/mailer';
+import { syncRoutes } from './sync/routes';
 
 /** A route that needs more says so itself. */
 const DEFAULT_BODY_LIMIT = 64 * 1024;
@@ -35,7 +38,7 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
-  app.setNotFoundHandler(() => Promise.reject(refusal(404)));
+  await serveBrowsers(app, settings);
 
   const codes = createCodeDesk(db, mailer, secret);
   const sessions = await createSessionKeeper(db, secret);
@@ -45,7 +48,9 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
     await db.execute(sql`SELECT 1`);
     return { status: 'ok' };
   });
+  app.register(sweeper, { db });
   app.register(authRoutes, { db, codes, sessions });
   app.register(accountRoutes, { db });
+  app.register(syncRoutes, { db });
   return app;
 }

@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { OperatorError } from '../config/operatorError';
 import type { Connection } from './database';
 import { migrate } from './migrate';
 
@@ -10,6 +11,10 @@ export async function openPostgres(url: string): Promise<Connection> {
   const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
   // A dropped connection fails its query and leaves the pool; unheard, it would end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const probe = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`PostgreSQL can't be reached: ${error.message || error.code}`);
+  });
+  probe.release();
   const db = drizzle({ client: pool });
   await migrate(db);
   return { db, close: () => pool.end() };
