@@ -1,0 +1,10 @@
+export * from './access';
+export * from './billingService';
+export * from './contract';
+export * from './createBillingService';
+export * from './plans';
+export { storeOf } from './settling';
+export * from './simulatorContract';
+export * from './standing';
+export * from './storeClient';
+export * from './trustedClock';
