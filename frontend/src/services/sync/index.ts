@@ -1,0 +1,80 @@
+import { exchangeChanges, hasChangesToSend, type SyncPort } from '@multistop/core/sync';
+import { AppState } from 'react-native';
+import { noReply, RequestFailure, toFailure } from '@/src/api/failure';
+import { pullChanges, pushChanges } from '@/src/api/sync';
+import { changeReplica } from '@/src/store/replica';
+import { exchangeEnded } from '@/src/store/sync';
+import type { AppStore, RootState } from '@/src/store/types';
+import { reportCrash } from '../crashReports';
+import { createPacer } from './pacer';
+
+/** Lets the screen draw first, and a burst of taps share one request. */
+const AFTER_EDIT_MS = 500;
+const CHAT_POLL_MS = 3000;
+const IDLE_POLL_MS = 60_000;
+
+/** Whose changes can be exchanged now, if anyone's. */
+const reachableAccount = ({ session, device }: RootState) =>
+  device.online ? session.user?.id : undefined;
+
+/** Keeps the replica and the server in step until the returned function is called. */
+export function startSync(store: AppStore): () => void {
+  let stopped = false;
+
+  async function exchange(): Promise<boolean> {
+    const userId = reachableAccount(store.getState());
+    if (!userId) return true;
+    let { cursor } = store.getState().replica;
+    const port: SyncPort = {
+      read: () => store.getState().replica,
+      write(next) {
+        // Signing out and in again while a reply was on its way has reset the cursor.
+        const now = store.getState();
+        if (stopped || now.session.user?.id !== userId || now.replica.cursor !== cursor) {
+          throw noReply();
+        }
+        cursor = next.cursor;
+        store.dispatch(changeReplica(() => next));
+      },
+      pull: pullChanges,
+      push: pushChanges,
+    };
+    try {
+      await exchangeChanges(port);
+      store.dispatch(exchangeEnded(null));
+      return true;
+    } catch (error) {
+      if (!(error instanceof RequestFailure)) reportCrash(error);
+      store.dispatch(exchangeEnded(toFailure(error).status ? 'serverError' : 'unreachable'));
+      return false;
+    }
+  }
+
+  const pacer = createPacer(exchange, () => {
+    if (AppState.currentState === 'background') return null;
+    return store.getState().sync.chatOpen ? CHAT_POLL_MS : IDLE_POLL_MS;
+  });
+
+  let before = store.getState();
+  const unsubscribe = store.subscribe(() => {
+    const [was, now] = [before, store.getState()];
+    before = now;
+    if (reachableAccount(now) !== reachableAccount(was) || now.sync.prompts !== was.sync.prompts) {
+      pacer.now();
+    } else if (now.replica.outbox !== was.replica.outbox && hasChangesToSend(now.replica)) {
+      pacer.within(AFTER_EDIT_MS);
+    }
+  });
+  // Leaving counts too: a Done followed by Navigate must not wait for a timer that has stopped.
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active' || hasChangesToSend(store.getState().replica)) pacer.now();
+  });
+  pacer.now();
+
+  return () => {
+    stopped = true;
+    unsubscribe();
+    appState.remove();
+    pacer.stop();
+  };
+}
