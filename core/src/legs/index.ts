@@ -1,0 +1,8 @@
+export { NO_ROAD } from './block';
+export { mapInSlices, SLICE_MS, type Clock } from './clock';
+export { openLane } from './lane';
+export type { LegIndex } from './legIndex';
+export { openLegSupply, type LegSupply, type SupplyPorts } from './legSupply';
+export type { TextStore } from './pieces';
+export { alongCurve, flatten } from './plane';
+export { spotOf } from './spot';

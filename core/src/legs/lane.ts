@@ -1,0 +1,9 @@
+/** Runs the tasks given to it one after another. */
+export function openLane() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>): Promise<Result> => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}

@@ -1,0 +1,99 @@
+import { MAX_MATRIX_PAIRS, type Leg } from '../model';
+import { NO_ROAD, type Block } from './block';
+import type { Spot } from './spot';
+
+const HOUR_MS = 3_600_000;
+export const FRESH_MS = 7 * 24 * HOUR_MS;
+/** Shorter, because the server may have been given a map that covers the pair. */
+export const NO_ROAD_FRESH_MS = HOUR_MS;
+
+/** A block's number times this, plus a leg's place in the block, is the leg's address. */
+const BLOCK_SPAN = MAX_MATRIX_PAIRS;
+
+interface Source {
+  /** Where each of this spot's rows begins, oldest first. */
+  rowAddresses: number[];
+  /** The newest address for each target, filled on first use: most saved rows are never read. */
+  addresses: Map<Spot, number>;
+  rowsRead: number;
+}
+
+/** Finds legs in blocks. Blocks are only ever added, and a later one hides an earlier one. */
+export function indexBlocks(initial: readonly Block[]) {
+  const blocks: Block[] = [];
+  const sources = new Map<Spot, Source>();
+  const blockAt = (address: number) => blocks[(address / BLOCK_SPAN) | 0]!;
+
+  function add(block: Block) {
+    const first = blocks.length * BLOCK_SPAN;
+    blocks.push(block);
+    block.sources.forEach((spot, row) => {
+      const address = first + row * block.targets.length;
+      const source = sources.get(spot);
+      if (source) source.rowAddresses.push(address);
+      else sources.set(spot, { rowAddresses: [address], addresses: new Map(), rowsRead: 0 });
+    });
+  }
+  initial.forEach(add);
+
+  function addressOf(from: Spot, to: Spot): number | undefined {
+    const source = sources.get(from);
+    if (!source) return undefined;
+    const { rowAddresses, addresses } = source;
+    while (source.rowsRead < rowAddresses.length) {
+      const first = rowAddresses[source.rowsRead++]!;
+      const { targets } = blockAt(first);
+      for (let at = 0; at < targets.length; at++) addresses.set(targets[at]!, first + at);
+    }
+    return addresses.get(to);
+  }
+
+  function addressBefore(limit: number, from: Spot, to: Spot): number | undefined {
+    const { rowAddresses } = sources.get(from)!;
+    for (let row = rowAddresses.length - 1; row >= 0; row--) {
+      const first = rowAddresses[row]!;
+      const at = first < limit ? blockAt(first).targets.indexOf(to) : -1;
+      if (at !== -1) return first + at;
+    }
+    return undefined;
+  }
+
+  return {
+    add,
+
+    /** The road leg, fresh or stale. */
+    leg(from: Spot, to: Spot): Leg | undefined {
+      if (from === to) return { seconds: 0, meters: 0 };
+      const address = addressOf(from, to);
+      if (address === undefined) return undefined;
+      const block = blockAt(address);
+      const at = address % BLOCK_SPAN;
+      const seconds = block.seconds[at]!;
+      return seconds === NO_ROAD ? undefined : { seconds, meters: block.meters[at]! };
+    },
+
+    /** Whether the leg is unknown, or so old that it should be asked for again. */
+    needs(from: Spot, to: Spot, now: number): boolean {
+      if (from === to) return false;
+      const address = addressOf(from, to);
+      if (address === undefined) return true;
+      const block = blockAt(address);
+      const life = block.seconds[address % BLOCK_SPAN] === NO_ROAD ? NO_ROAD_FRESH_MS : FRESH_MS;
+      // A leg from the future was fetched while the phone's clock was wrong.
+      return now - block.fetchedAt >= life || block.fetchedAt - now >= life;
+    },
+
+    /** The road seconds known now, or `NO_ROAD`. Later blocks don't show: a search needs that. */
+    frozenSeconds() {
+      const limit = blocks.length * BLOCK_SPAN;
+      return (from: Spot, to: Spot): number => {
+        if (from === to) return 0;
+        let address = addressOf(from, to);
+        if (address !== undefined && address >= limit) address = addressBefore(limit, from, to);
+        return address === undefined ? NO_ROAD : blockAt(address).seconds[address % BLOCK_SPAN]!;
+      };
+    },
+  };
+}
+
+export type LegIndex = ReturnType<typeof indexBlocks>;
