@@ -7,12 +7,15 @@ import { requireBearerToken } from './auth/guard';
 import { authRoutes } from './auth/routes';
 import { createSessionKeeper } from './auth/sessionKeeper';
 import { sweeper } from './auth/sweeper';
+import { billing } from './billing';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
 import { serveBrowsers } from './http/browsers';
 import { replyWithError } from './http/errorReplies';
 import { privateLogger, type LogOptions } from './http/logging';
+import { legalRoutes } from './legal/routes';
 import type { Mailer } from './mail/mailer';
+import { supportConsole } from './support/routes';
 import { syncRoutes } from './sync/routes';
 
 /** A route that needs more says so itself. */
@@ -51,6 +54,15 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.register(sweeper, { db });
   app.register(authRoutes, { db, codes, sessions });
   app.register(accountRoutes, { db });
+  app.register(billing, { db, settings });
+  app.register(legalRoutes, { settings });
   app.register(syncRoutes, { db });
+  app.register(supportConsole, {
+    db,
+    codes,
+    secret,
+    agents: settings.SUPPORT_AGENTS,
+    secure: settings.mode === 'production',
+  });
   return app;
 }

@@ -3,11 +3,11 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import type { Session } from '@multistop/core/model';
 
-const MULTISTOP = fileURLToPath(new URL('../../bin/multistop.js', import.meta.url));
+const MULTISTOP = [fileURLToPath(new URL('../../bin/multistop.js', import.meta.url))];
 
 /** Runs the `multistop` command with only the settings given, on a free loopback port. */
 export function spawnMultistop(args: string[], env: Record<string, string>, entry = MULTISTOP) {
-  const child = spawn(process.execPath, [entry, ...args], {
+  const child = spawn(process.execPath, [...entry, ...args], {
     env: { PATH: process.env.PATH, PORT: '0', ...env } as object as NodeJS.ProcessEnv,
     stdio: ['ignore', 'pipe', 'pipe'],
   });

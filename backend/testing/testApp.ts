@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Session } from '@multistop/core/model';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { buildApp, type AppParts } from '../src/app';
@@ -26,10 +29,11 @@ export type TestDriver = Awaited<ReturnType<TestApp['signIn']>>;
 /** The real app, on a database of its own unless given one, with its mail and logs captured. */
 export async function startTestApp({ mode = 'local', env, extend, ...given }: TestAppOptions = {}) {
   const connection = given.db ? { db: given.db, close: async () => {} } : await openTestDatabase();
+  const DATA_DIR = await mkdtemp(join(tmpdir(), 'multistop-test-'));
   const codes = new Map<string, string>();
   const logs: string[] = [];
   const parts: AppParts = {
-    settings: { ...readSettings('local', { LOG_LEVEL: 'info', ...env }), mode },
+    settings: { ...readSettings('local', { LOG_LEVEL: 'info', DATA_DIR, ...env }), mode },
     mailer: { sendCode: async (email, code) => void codes.set(email, code) },
     secret: 'a secret for tests, long enough to sign with',
     logStream: { write: (line) => void logs.push(line) },
@@ -54,6 +58,10 @@ export async function startTestApp({ mode = 'local', env, extend, ...given }: Te
       const session = reply.json<Session>();
       return { ...session, ...clientOf(app, session.token) };
     },
-    close: () => app.close().then(connection.close),
+    async close() {
+      await app.close();
+      await connection.close();
+      await rm(DATA_DIR, { recursive: true, force: true });
+    },
   };
 }

@@ -16,9 +16,9 @@ function openDatabase({ mode, DATA_DIR, DATABASE_URL }: Settings): Promise<Conne
 }
 
 /** Opens what the mode calls for and builds the app on it. Closing the app closes it all. */
-export async function assembleBackend(settings: Settings): Promise<FastifyInstance> {
+export async function assembleBackend(settings: Settings, connection?: Connection) {
   const { mode, DATA_DIR, SMTP_URL, MAIL_FROM, JWT_SECRET } = settings;
-  const { db, close } = await openDatabase(settings);
+  const { db, close } = connection ?? (await openDatabase(settings));
   const app = await buildApp({
     settings,
     db,

@@ -8,7 +8,11 @@ const ignore = () => {};
 
 /** A migrated pool on a PostgreSQL server. It reconnects by itself after an outage. */
 export async function openPostgres(url: string): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
   // A dropped connection fails its query and leaves the pool; unheard, it would end the process.
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   const probe = await pool.connect().catch((error: NodeJS.ErrnoException) => {
@@ -16,6 +20,13 @@ export async function openPostgres(url: string): Promise<Connection> {
   });
   probe.release();
   const db = drizzle({ client: pool });
+  // Drizzle never returns a connection whose BEGIN failed, so outages would drain the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return drizzle({ client })
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
   await migrate(db);
   return { db, close: () => pool.end() };
 }

@@ -1,0 +1,8 @@
+// Local mode on a PostgreSQL server, which no command offers: the fault tests need the simulated
+// store, and a database that outlives the backend.
+import { assembleBackend, listen } from '../src/cli/runBackend';
+import { readSettings } from '../src/config/settings';
+import { openPostgres } from '../src/db/postgres';
+
+const settings = readSettings('local');
+await listen(await assembleBackend(settings, await openPostgres(settings.DATABASE_URL!)), settings);
