@@ -50,5 +50,5 @@ export function App() {
 
 const styles = StyleSheet.create({
   // The width only matters in a desktop browser.
-  root: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
+  root: { flex: 1, width: '100%', maxWidth: 560, marginHorizontal: 'auto' },
 });

@@ -1,2 +1,3 @@
 export * from './containsPoint';
 export type { Outline } from './outline';
+export * from './outlineProblem';

@@ -1,13 +1,16 @@
 import type { RouteSettings } from '@multistop/core/model';
 import { changeSettings, lineupOf, moveStop, requireUnlocked } from '@multistop/core/route';
 import { noticeShown } from './notice';
+import { firstStartSet } from './planRoute';
 import { editRoute, selectRoute } from './routes';
 import type { AppThunk } from './types';
 
 export const saveSettings =
   (routeId: string, changes: Partial<RouteSettings>): AppThunk =>
-  (dispatch) => {
+  (dispatch, getState) => {
+    const hadStart = Boolean(selectRoute(getState(), routeId)?.route.start);
     dispatch(editRoute(routeId, (doc) => changeSettings(doc, changes)));
+    if (changes.start && !hadStart) dispatch(firstStartSet(routeId));
   };
 
 /** Moves a pending stop by so many places, and says so if that ends auto-optimize. */

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { DateField, TimeField } from './WhenFields';
 
 jest.mock('@react-native-community/datetimepicker', () => {
-  const { View } = require('react-native');
+  const { View } = jest.requireActual('react-native');
   const Picker = (props) => <View testID="picker" {...props} />;
   return { __esModule: true, default: Picker, DateTimePickerAndroid: { open: jest.fn() } };
 });

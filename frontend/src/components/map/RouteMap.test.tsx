@@ -10,8 +10,8 @@ import { thinPins } from './viewport';
 const mockFit = jest.fn();
 jest.mock('expo-constants', () => ({ expoConfig: { extra: {} } }));
 jest.mock('react-native-maps', () => {
-  const { useImperativeHandle } = require('react');
-  const { View } = require('react-native');
+  const { useImperativeHandle } = jest.requireActual('react');
+  const { View } = jest.requireActual('react-native');
   function MapView({ ref, ...props }) {
     useImperativeHandle(ref, () => ({ fitToCoordinates: mockFit }));
     return <View testID="map" {...props} />;

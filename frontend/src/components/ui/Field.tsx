@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
   frame: { gap: 6 },
   container: { paddingHorizontal: 0 },
   focused: { borderColor: tones.brand.dark, boxShadow: `0 0 0 1px ${tones.brand.dark}` },
-  invalid: { borderColor: tones.failed.dark },
+  invalid: { borderColor: tones.failed.dark, boxShadow: `0 0 0 1px ${tones.failed.dark}` },
   input: {
     ...typeScale.body,
     color: palette.ink,

@@ -1,0 +1,70 @@
+import type { Stop } from '@multistop/core/model';
+import { addCorner, type Outline } from '@multistop/core/territory';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { RouteMap, type MapPin } from '../map';
+import { IconButton, layout, Pill } from '../ui';
+
+interface Props {
+  stops: Stop[];
+  outside: ReadonlySet<Stop>;
+  outline: Outline;
+  /** The map moves to show a territory when this changes. */
+  territoryId: string;
+  onChange: (outline: Outline) => void;
+}
+
+export function OutlineMap({ stops, outside, outline, territoryId, onChange }: Props) {
+  const pins = useMemo(
+    () =>
+      stops.map((stop): MapPin => {
+        const { id, lat, lon } = stop;
+        return { id, lat, lon, label: '', tone: outside.has(stop) ? 'quiet' : 'brand' };
+      }),
+    [stops, outside],
+  );
+  const tap = ({ lat, lon }: { lat: number; lon: number }) =>
+    onChange(addCorner(outline, [lon, lat]));
+  const none = outline.length === 0;
+  return (
+    <View style={layout.fill}>
+      <RouteMap
+        showCorners
+        pins={pins}
+        polygon={outline}
+        framed={[...stops, ...outline.map(([lon, lat]) => ({ lat, lon }))]}
+        frameKey={territoryId}
+        onPress={tap}
+        onPinPress={(id) => stops.filter((stop) => stop.id === id).forEach(tap)}
+      />
+      <View style={styles.hint}>
+        <Pill
+          tone="brand"
+          label={none ? 'Tap the map to add corners' : `${outline.length} of 200 corners`}
+        />
+      </View>
+      <View style={[layout.row, styles.tools]}>
+        <IconButton
+          floating
+          icon="arrow-undo-outline"
+          label="Undo last corner"
+          disabled={none}
+          onPress={() => onChange(outline.slice(0, -1))}
+        />
+        <IconButton
+          floating
+          icon="refresh-outline"
+          label="Clear corners"
+          disabled={none}
+          onPress={() => onChange([])}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { position: 'absolute', top: space.sm, alignSelf: 'center', pointerEvents: 'none' },
+  tools: { position: 'absolute', right: space.md, bottom: space.xl },
+});
