@@ -12,6 +12,7 @@ import type { Settings } from './config/settings';
 import type { Database } from './db/database';
 import { serveBrowsers } from './http/browsers';
 import { replyWithError } from './http/errorReplies';
+import { acceptEmptyJson } from './http/jsonBodies';
 import { privateLogger, type LogOptions } from './http/logging';
 import { legalRoutes } from './legal/routes';
 import type { Mailer } from './mail/mailer';
@@ -35,12 +36,14 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   const app = Fastify({
     logger: privateLogger({ level: settings.LOG_LEVEL, stream: parts.logStream }),
     bodyLimit: DEFAULT_BODY_LIMIT,
+    requestTimeout: 60_000,
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: replyWithError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(replyWithError);
+  acceptEmptyJson(app);
   await serveBrowsers(app, settings);
 
   const codes = createCodeDesk(db, mailer, secret);

@@ -1,4 +1,4 @@
-import { execFile, execFileSync } from 'node:child_process';
+import { execFile, execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
 import { chown, mkdtemp, rm } from 'node:fs/promises';
@@ -36,31 +36,41 @@ export async function startPostgresCluster({ durable = false } = {}) {
   const folder = await mkdtemp(join(tmpdir(), 'multistop-postgres-'));
   const user = unprivileged();
   if (user) await chown(folder, user.uid, user.gid);
-  const run = (program: string, ...args: string[]) =>
-    promisify(execFile)(join(POSTGRES_BIN!, program), ['-D', 'data', ...args], {
-      cwd: folder,
-      ...user,
-    });
+  const place = { cwd: folder, ...user };
+  const layout = '-D data --no-sync --auth=trust --username=postgres -E UTF8 --no-locale';
+  await promisify(execFile)(join(POSTGRES_BIN!, 'initdb'), layout.split(' '), place);
 
   const port = await freePort();
-  const options = `-h 127.0.0.1 -p ${port} -k "" -c fsync=${durable}`;
-  const start = () => run('pg_ctl', 'start', '--log', 'log', '--options', options);
-  const crash = () => run('pg_ctl', 'stop', '--mode', 'immediate');
+  const options = `-D data -h 127.0.0.1 -p ${port} -c unix_socket_directories= -c fsync=${durable}`;
+  let server: ChildProcess;
+  let ended: Promise<unknown>;
 
-  await run(
-    'initdb',
-    '--no-sync',
-    '--auth=trust',
-    '--username=postgres',
-    '-E',
-    'UTF8',
-    '--no-locale',
-  );
+  /** A child of this process, where pg_ctl's daemon would outlive an interrupted run. */
+  function start(): Promise<void> {
+    server = spawn(join(POSTGRES_BIN!, 'postgres'), options.split(' '), place);
+    ended = once(server, 'close');
+    let log = '';
+    return new Promise((resolve, reject) => {
+      server.stderr?.on('data', (chunk) => {
+        log = (log + chunk).slice(-4000);
+        if (log.includes('ready to accept connections')) resolve();
+      });
+      void ended.then(() => reject(new Error(log)));
+    });
+  }
+
+  /** Ends it at once, with no checkpoint. */
+  async function crash(): Promise<void> {
+    server.kill('SIGQUIT');
+    await ended;
+  }
+
   await start();
+  process.once('exit', crash);
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     crash,
-    remove: () => crash().finally(() => rm(folder, { recursive: true, force: true })),
+    remove: () => crash().then(() => rm(folder, { recursive: true })),
   };
 }

@@ -50,6 +50,11 @@ export async function startTestApp({ mode = 'local', env, extend, ...given }: Te
     db: parts.db,
     logs,
     visitor,
+    /** The same call as a backend process offers, for a simulated phone. */
+    async call<Reply>(path: string, token?: string, body?: object) {
+      const reply = await clientOf(app, token)[body ? 'post' : 'get'](path, body);
+      return { status: reply.statusCode, body: reply.json<Reply>() };
+    },
     lastCode: (email: string) => codes.get(email),
     async signIn(email = `${randomUUID()}@example.com`) {
       await visitor.post('/auth/code', { email });

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
+import manifest from '../package.json';
 import type { Connection } from '../src/db/database';
 import { openPglite } from '../src/db/embedded';
 import { openPostgres } from '../src/db/postgres';
@@ -21,9 +25,25 @@ export async function createScratchDatabase(serverUrl: string) {
   return { url, drop: () => administer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
+/** Loading a copy of an empty database takes a third of the time that creating one does. */
+export async function emptyDataDir(): Promise<Blob> {
+  const cache = new URL('../../.cache/', import.meta.url);
+  const version = manifest.dependencies['@electric-sql/pglite'].replace('^', '');
+  const file = new URL(`empty-pglite-${version}.tar`, cache);
+  if (!existsSync(file)) {
+    const empty = await PGlite.create();
+    const copy = await empty.dumpDataDir('none').finally(() => empty.close());
+    const unfinished = new URL(randomUUID(), cache);
+    await mkdir(cache, { recursive: true });
+    await writeFile(unfinished, Buffer.from(await copy.arrayBuffer()));
+    await rename(unfinished, file);
+  }
+  return new Blob([await readFile(file)]);
+}
+
 /** A new, migrated database: in memory, or on the server that TEST_DATABASE_URL names. */
 export async function openTestDatabase(): Promise<Connection> {
-  if (!TEST_DATABASE_URL) return openPglite();
+  if (!TEST_DATABASE_URL) return openPglite({ loadDataDir: await emptyDataDir() });
   const { url, drop } = await createScratchDatabase(TEST_DATABASE_URL);
   const { db, close } = await openPostgres(url);
   return { db, close: () => close().then(drop) };

@@ -47,3 +47,14 @@ test.each(endpoints.filter(({ method }) => method !== 'GET'))(
     expect(reply.json()).toMatchObject({ status: 413, code: 'too_large' });
   },
 );
+
+test.each(endpoints.filter(({ method }) => method === 'POST'))(
+  '$method $url survives a body that makes no sense',
+  async (route) => {
+    const driver = await backend.signIn();
+    const headers = { ...driver.headers, 'content-type': 'application/json' };
+    for (const payload of ['', '{"half": ', 'null', '[]', '"text"', '{"__proto__": {"a": 1}}']) {
+      expect((await send(route, headers, payload)).statusCode, payload).toBeLessThan(500);
+    }
+  },
+);

@@ -23,6 +23,12 @@ test("deleting an account ends its tokens on every phone, and nobody else's", as
   expect((await refresh(again)).statusCode).toBe(200);
 });
 
+test('a deletion labelled as JSON needs no body', async () => {
+  const headers = { ...(await backend.signIn()).headers, 'content-type': 'application/json' };
+  const reply = await backend.app.inject({ method: 'DELETE', url: '/account', headers });
+  expect(reply.statusCode).toBe(204);
+});
+
 test('every table that names a user is emptied with the user', async () => {
   const { rows } = await backend.db.execute(sql`
     SELECT relname AS name, EXISTS (
