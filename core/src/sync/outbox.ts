@@ -18,13 +18,20 @@ export interface OutboxChange {
   to?: Unsynced;
 }
 
-export function* outboxEntries({ outbox }: Pick<Replica, 'outbox'>): Generator<OutboxEntry> {
+/** Lazy, and builds only the entries asked for: after days offline there are thousands. */
+function* entriesWhere(
+  { outbox }: Replica,
+  isWanted: (unsynced: Unsynced) => unknown,
+): Generator<OutboxEntry> {
   for (const [scope, queue] of Object.entries(outbox)) {
-    for (const [key, unsynced] of Object.entries(queue)) {
-      yield { scope, key: key as RecordKey, ...unsynced };
+    for (const key of Object.keys(queue) as RecordKey[]) {
+      const unsynced = queue[key];
+      if (unsynced && isWanted(unsynced)) yield { scope, key, ...unsynced };
     }
   }
 }
+
+const entriesToSend = (replica: Replica) => entriesWhere(replica, ({ refusal }) => !refusal);
 
 export function changeOutbox(replica: Replica, changes: OutboxChange[]): Replica {
   const queues = new Map<string, Queue>();
@@ -51,7 +58,7 @@ export function unsyncedRecord(replica: Replica, { scope, key, stamp }: OutboxEn
  * of a push would be clamped to a later time, and beat edits made since.
  */
 export function clampOutbox(replica: Replica, serverTime: number): Replica {
-  const ahead = [...outboxEntries(replica)].filter(({ stamp }) => stamp > serverTime);
+  const ahead = [...entriesWhere(replica, ({ stamp }) => stamp > serverTime)];
   const restamped = ahead
     .flatMap(({ scope, key }) => findRecord(replica, scope, key) ?? [])
     .map((record) => withStamp(record, serverTime));
@@ -71,8 +78,7 @@ export interface Batch {
 export function nextBatch(replica: Replica): Batch {
   const batch: Batch = { entries: [], records: [], oversized: [] };
   let length = 0;
-  for (const entry of outboxEntries(replica)) {
-    if (entry.refusal) continue;
+  for (const entry of entriesToSend(replica)) {
     const record = unsyncedRecord(replica, entry);
     const recordLength = JSON.stringify(record).length;
     if (recordLength > MAX_RECORD_LENGTH) {
@@ -101,8 +107,9 @@ export function settleEntries(
   return changeOutbox(replica, changes);
 }
 
-export const refusedEntries = (replica: Pick<Replica, 'outbox'>) =>
-  [...outboxEntries(replica)].filter(({ refusal }) => refusal);
+export const refusedEntries = (replica: Replica) => [
+  ...entriesWhere(replica, ({ refusal }) => refusal),
+];
 
 export const retryRefused = (replica: Replica): Replica =>
   changeOutbox(
@@ -110,7 +117,4 @@ export const retryRefused = (replica: Replica): Replica =>
     refusedEntries(replica).map(({ scope, key, stamp }) => ({ scope, key, to: { stamp } })),
   );
 
-export function hasChangesToSend(replica: Pick<Replica, 'outbox'>): boolean {
-  for (const { refusal } of outboxEntries(replica)) if (!refusal) return true;
-  return false;
-}
+export const hasChangesToSend = (replica: Replica) => !entriesToSend(replica).next().done;

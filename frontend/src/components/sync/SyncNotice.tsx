@@ -8,6 +8,8 @@ import { retrySync } from '@/src/store/sync';
 import type { RootState } from '@/src/store/types';
 import { Banner } from '../ui';
 
+const FIRST_PULL = { tone: 'notice', text: 'Loading your routes…' } as const;
+
 /** Nothing while sync is keeping up, so that the list doesn't jump after every edit. */
 const selectNotice = createSelector(
   [
@@ -23,7 +25,7 @@ const selectNotice = createSelector(
       const text = `The server refused ${what}, kept on this phone only. ${refused[0].refusal}`;
       return { tone: 'failed', text } as const;
     }
-    if (online && !trouble) return null;
+    if (online && !trouble) return replica.cursor === null ? FIRST_PULL : null;
 
     const count = unsyncedCount(replica);
     const cause = online ? "Can't sync right now." : "You're offline.";
@@ -41,11 +43,13 @@ export function SyncNotice() {
   const notice = useAppSelector(selectNotice);
   const online = useAppSelector(({ device }) => device.online);
   if (!notice) return null;
+  const retry = { title: 'Retry', onPress: () => dispatch(retrySync()) };
+  const loading = notice === FIRST_PULL;
   return (
     <Banner
       {...notice}
-      icon="cloud-offline-outline"
-      action={online ? { title: 'Retry', onPress: () => dispatch(retrySync()) } : undefined}
+      icon={loading ? 'cloud-download-outline' : 'cloud-offline-outline'}
+      action={online && !loading ? retry : undefined}
       style={styles.notice}
     />
   );

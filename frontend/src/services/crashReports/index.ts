@@ -1,11 +1,10 @@
 import { captureException, init } from '@sentry/react-native';
 import { scrubEvent } from './scrubEvent';
 
+/** Without a DSN the SDK stays off, on the native side too. */
 export function startCrashReports(): void {
-  const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  if (!dsn) return;
   init({
-    dsn,
+    dsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     beforeSend: scrubEvent,
     // Breadcrumbs hold search URLs and the text of whatever was tapped.
     maxBreadcrumbs: 0,

@@ -21,24 +21,19 @@ const reachableAccount = ({ session, device }: RootState) =>
 export function startSync(store: AppStore): () => void {
   let stopped = false;
 
+  // The API client withholds a reply that outlived its sign-in, so none lands in another replica.
+  const port: SyncPort = {
+    read: () => store.getState().replica,
+    write(next) {
+      if (stopped) throw noReply();
+      store.dispatch(changeReplica(() => next));
+    },
+    pull: pullChanges,
+    push: pushChanges,
+  };
+
   async function exchange(): Promise<boolean> {
-    const userId = reachableAccount(store.getState());
-    if (!userId) return true;
-    let { cursor } = store.getState().replica;
-    const port: SyncPort = {
-      read: () => store.getState().replica,
-      write(next) {
-        // Signing out and in again while a reply was on its way has reset the cursor.
-        const now = store.getState();
-        if (stopped || now.session.user?.id !== userId || now.replica.cursor !== cursor) {
-          throw noReply();
-        }
-        cursor = next.cursor;
-        store.dispatch(changeReplica(() => next));
-      },
-      pull: pullChanges,
-      push: pushChanges,
-    };
+    if (!reachableAccount(store.getState())) return true;
     try {
       await exchangeChanges(port);
       store.dispatch(exchangeEnded(null));

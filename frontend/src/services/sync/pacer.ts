@@ -1,5 +1,5 @@
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 60_000;
+const LONGEST_RETRY_MS = 30_000;
 
 /** Doubles with each failure. The jitter keeps phones from returning together after an outage. */
 const backoff = (failures: number) =>
