@@ -1,0 +1,92 @@
+import type { Point } from '@multistop/core/model';
+import { metersBetween } from '@multistop/core/schedule';
+import type { House, Street } from '../../places/street';
+import { nameKey, postcodeKey } from '../../places/tokens';
+import type { Address, Survey } from './survey';
+import { townFinder, type Locality } from './townFinder';
+
+export interface StreetRecord {
+  street: Street;
+  houses: House[];
+}
+
+interface Draft {
+  townKey: string;
+  spellings: Map<string, number>;
+  localities: Set<Locality>;
+  roadPoints: Point[];
+  addresses: Address[];
+}
+
+/** A road's own name outweighs how its houses spell it. */
+const ROAD_VOTES = 1000;
+
+export function vote(tally: Map<string, number>, choice: string, votes = 1) {
+  tally.set(choice, (tally.get(choice) ?? 0) + votes);
+}
+
+export const byVotes = (tally: Map<string, number>) =>
+  [...tally].sort((a, b) => b[1] - a[1]).map(([choice]) => choice);
+
+function mostCentral(points: Point[]): Point {
+  const mean = (axis: keyof Point) => points.reduce((sum, p) => sum + p[axis], 0) / points.length;
+  const centre = { lat: mean('lat'), lon: mean('lon') };
+  return points.reduce((a, b) => (metersBetween(b, centre) < metersBetween(a, centre) ? b : a));
+}
+
+/** Groups an extract's roads and addresses into streets, one per name and town. */
+export function listStreets(survey: Survey): StreetRecord[] {
+  const localityAt = townFinder(survey);
+  const drafts = new Map<string, Draft>();
+  const townSpellings = new Map<string, Map<string, number>>();
+  const keys = new Map<string, string>();
+  const keyOf = (name: string) => keys.get(name) ?? keys.set(name, nameKey(name)).get(name)!;
+
+  function draftFor(name: string, point: Point, taggedTown = ''): Draft {
+    const locality = localityAt(point);
+    const town = /\p{L}/u.test(taggedTown) ? taggedTown : locality.town;
+    const townKey = keyOf(town);
+    if (!townSpellings.has(townKey)) townSpellings.set(townKey, new Map());
+    vote(townSpellings.get(townKey)!, town);
+    const key = `${keyOf(name)}|${townKey}`;
+    const draft: Draft = drafts.get(key) ?? {
+      townKey,
+      spellings: new Map(),
+      localities: new Set(),
+      roadPoints: [],
+      addresses: [],
+    };
+    drafts.set(key, draft);
+    draft.localities.add(locality);
+    return draft;
+  }
+
+  for (const road of survey.roads) {
+    const draft = draftFor(road.names[0]!, road);
+    draft.roadPoints.push(road);
+    road.names.forEach((name, i) => vote(draft.spellings, name, i === 0 ? ROAD_VOTES : 0));
+  }
+  for (const address of survey.addresses) {
+    const draft = draftFor(address.street, address, address.town);
+    draft.addresses.push(address);
+    vote(draft.spellings, address.street);
+  }
+
+  return [...drafts.values()].map(({ addresses, roadPoints, ...draft }, id) => {
+    const { lat, lon } = mostCentral(roadPoints.length > 0 ? roadPoints : addresses);
+    const postcodes = new Set(addresses.map(({ postcode }) => postcode).filter(Boolean));
+    return {
+      street: {
+        id,
+        lat,
+        lon,
+        names: byVotes(draft.spellings),
+        town: byVotes(townSpellings.get(draft.townKey)!)[0]!,
+        areas: [...new Set([...draft.localities].flatMap(({ areas }) => areas))],
+        postcodes: [...new Set([...postcodes].map(postcodeKey))],
+      },
+      // Reversed, so that a building comes before the shops inside it.
+      houses: addresses.reverse().map((a): House => [a.number, a.lat, a.lon, a.postcode]),
+    };
+  });
+}

@@ -1,0 +1,112 @@
+import { fork } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { OperatorError } from '../config/operatorError';
+import type { Database } from '../db/database';
+import { dropAddresses, storeAddresses } from '../places/addressStore';
+import type { MapFacts } from './build/atlas';
+import type { DrivingSide } from './build/customs';
+import { fetchExtract } from './build/fetchExtract';
+import type { IndexerMessage } from './build/indexer';
+import { buildRoadGraph, canRoute } from './build/roadGraph';
+import { demoTown } from './demo/town';
+import { filesOf, finishedMaps, mapsDir, UNFINISHED, type MapManifest } from './mapFolders';
+import { writePbf } from './osm/writePbf';
+
+const ABANDONED_AFTER_MS = 24 * 3600_000;
+
+interface MapHome {
+  /** Without it, each backend stores the addresses itself when it notices the new map. */
+  db?: Database;
+  dataDir: string;
+  onProgress?: (line: string) => void;
+}
+
+async function runIndexer(extract: string, folder: string, onProgress: (line: string) => void) {
+  const tsx = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+  const child = fork(new URL('./build/indexer.ts', import.meta.url), [extract, folder], {
+    execArgv: ['--import', tsx],
+  });
+  let facts: MapFacts | undefined;
+  let failure = 'the reader stopped, perhaps for lack of memory';
+  child.on('message', (message: IndexerMessage) => {
+    if ('progress' in message) onProgress(message.progress);
+    else if ('facts' in message) facts = message.facts;
+    else failure = message.failure;
+  });
+  await once(child, 'close');
+  if (facts) return facts;
+  throw new OperatorError(`Can't use that extract, which may be damaged or cut short: ${failure}.`);
+}
+
+async function removeMap({ db, dataDir }: MapHome, name: string) {
+  if (db) await dropAddresses(db, name.replace(UNFINISHED, ''));
+  await rm(join(mapsDir(dataDir), name), { recursive: true, force: true });
+}
+
+/** Keeps the map before this one too, since running backends take a moment to leave it. */
+async function removeOldMaps(home: MapHome) {
+  for (const name of (await finishedMaps(home.dataDir)).slice(0, -2)) await removeMap(home, name);
+  for (const name of await readdir(mapsDir(home.dataDir))) {
+    if (!name.endsWith(UNFINISHED)) continue;
+    const folder = await stat(join(mapsDir(home.dataDir), name)).catch(() => undefined);
+    if (folder && Date.now() - folder.mtimeMs > ABANDONED_AFTER_MS) await removeMap(home, name);
+  }
+}
+
+async function addMap(
+  home: MapHome,
+  { demo, driveOn }: { demo: boolean; driveOn?: DrivingSide },
+  getExtract: (spareFile: string) => Promise<string>,
+): Promise<MapManifest> {
+  const { db, dataDir, onProgress = () => {} } = home;
+  // The demo town sorts first, so that it never displaces an import that was under way.
+  const stamp = new Date(demo ? 0 : Date.now()).toISOString().replace(/[-:.]/g, '');
+  const id = `${stamp}-${randomBytes(4).toString('hex')}`;
+  const folder = join(mapsDir(dataDir), id + UNFINISHED);
+  const [files, spareFile] = [filesOf(folder), join(folder, 'extract.osm.pbf')];
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  let manifest: MapManifest;
+  try {
+    const extract = await getExtract(spareFile);
+    const facts = await runIndexer(extract, folder, onProgress);
+    manifest = { ...facts, demo, driveOn: driveOn ?? facts.driveOn, hasRoadGraph: canRoute };
+    if (canRoute) {
+      onProgress(`Building the roads, for driving on the ${manifest.driveOn}`);
+      await buildRoadGraph(extract, files.roadGraph, facts.region.bounds, manifest.driveOn);
+    } else {
+      onProgress('Valhalla does not run on this system, so travel times will be estimated');
+    }
+    onProgress('Storing the addresses');
+    if (db) await storeAddresses(db, id, files.addresses);
+    await rm(spareFile, { force: true });
+    await writeFile(files.manifest, JSON.stringify(manifest));
+    await rename(folder, join(mapsDir(dataDir), id));
+  } catch (error) {
+    await removeMap(home, id + UNFINISHED);
+    throw error;
+  }
+  await removeOldMaps(home);
+  return manifest;
+}
+
+/** Makes a file or URL the served map. Until it has succeeded, the old map is untouched. */
+export function importMap(options: MapHome & { source: string; driveOn?: DrivingSide }) {
+  const { source, driveOn, onProgress = () => {} } = options;
+  return addMap(options, { demo: false, driveOn }, (spareFile) =>
+    fetchExtract(source, spareFile, onProgress),
+  );
+}
+
+/** Imports the demo town if there is no map yet. */
+export async function ensureMap(home: MapHome): Promise<void> {
+  if ((await finishedMaps(home.dataDir)).length > 0) return;
+  await addMap(home, { demo: true }, async (file) => {
+    await writePbf(file, demoTown());
+    return file;
+  });
+}

@@ -1,0 +1,119 @@
+import type { Leg, MatrixReply, MatrixRequest, Point } from '@multistop/core/model';
+import type { Actor } from '@valhallajs/valhallajs';
+import { LRUCache } from 'lru-cache';
+import { FairQueue } from './fairQueue';
+import { valhallaConfig } from './valhallaConfig';
+
+export interface Caller {
+  account: string;
+  /** Aborts once nobody waits for the answer. */
+  signal?: AbortSignal;
+}
+
+/** Calls share libuv's four threads with files, compression and DNS, so they get two. */
+const queue = new FairQueue(2);
+
+/** Each call is kept short, since the queue can only change accounts between calls. */
+const SOURCES_PER_CALL = 8;
+const TARGETS_PER_CALL = 500;
+const COLUMN_SOURCES_PER_CALL = 25;
+const POINTS_PER_SCREENING = 100;
+
+/** Valhalla tells actors apart by memory address, so a freed one could lend a new one its tiles. */
+const everyActor: Actor[] = [];
+
+const keyOf = ({ lat, lon }: Point) => `${lat},${lon}`;
+const atTheKerb = ({ lat, lon }: Point) => ({ lat, lon, preferred_side: 'same' });
+const chunks = <T>(items: T[], size: number) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
+    items.slice(i * size, (i + 1) * size),
+  );
+const uniquePoints = (points: Point[]) => [...new Map(points.map((p) => [keyOf(p), p])).values()];
+
+type Table = (number | null)[][];
+
+/** Driving legs on one road graph. */
+export class RoadRouter {
+  private readonly nearRoad = new LRUCache<string, boolean>({ max: 50_000 });
+
+  private constructor(
+    private readonly outward: Actor,
+    private readonly bothWays: Actor,
+  ) {
+    everyActor.push(outward, bothWays);
+  }
+
+  static async open(dir: string): Promise<RoadRouter> {
+    const { Actor } = await import('@valhallajs/valhallajs');
+    return new RoadRouter(
+      new Actor(valhallaConfig(dir, 'timedistancematrix')),
+      new Actor(valhallaConfig(dir, 'costmatrix')),
+    );
+  }
+
+  async matrix({ sources, targets }: MatrixRequest, caller: Caller): Promise<MatrixReply['legs']> {
+    const inTurn = <T>(task: () => Promise<T>) =>
+      queue.run(caller.account, () => {
+        caller.signal?.throwIfAborted();
+        return task();
+      });
+    const usable = await this.screen(uniquePoints([...sources, ...targets]), inTurn);
+    const usableOf = (points: Point[]) => uniquePoints(points).filter((p) => usable.has(keyOf(p)));
+    const [from, to] = [usableOf(sources), usableOf(targets)];
+
+    const legs = new Map(from.map((point) => [keyOf(point), new Map<string, Leg>()]));
+    const calls = chunks(to, TARGETS_PER_CALL).flatMap((columns) => {
+      // Given more sources than targets, the outward search runs backwards and gives other times.
+      // The two-way search agrees with it, and is the quicker way to fill a single column.
+      const [actor, size] =
+        columns.length === 1 && from.length > 1
+          ? [this.bothWays, COLUMN_SOURCES_PER_CALL]
+          : [this.outward, Math.min(columns.length, SOURCES_PER_CALL)];
+      return chunks(from, size).map((rows) => inTurn(() => fill(legs, actor, rows, columns)));
+    });
+    await Promise.all(calls);
+    const targetKeys = targets.map(keyOf);
+    return sources.map((source) => {
+      const row = legs.get(keyOf(source));
+      return targetKeys.map((key) => row?.get(key) ?? null);
+    });
+  }
+
+  /** The keys of the points near a road. One point that isn't would fail a whole matrix. */
+  private async screen(points: Point[], inTurn: <T>(task: () => Promise<T>) => Promise<T>) {
+    const usable = new Set(points.map(keyOf).filter((key) => this.nearRoad.get(key)));
+    const unknown = points.filter((point) => !this.nearRoad.has(keyOf(point)));
+    const screenings = chunks(unknown, POINTS_PER_SCREENING).map(async (batch) => {
+      const request = { costing: 'auto', locations: batch.map(atTheKerb) };
+      const found = await inTurn(() => this.outward.locate(request));
+      batch.map(keyOf).forEach((key, i) => {
+        const isNear = found[i].edges?.length > 0;
+        this.nearRoad.set(key, isNear);
+        if (isNear) usable.add(key);
+      });
+    });
+    await Promise.all(screenings);
+    return usable;
+  }
+}
+
+async function fill(legs: Map<string, Map<string, Leg>>, actor: Actor, from: Point[], to: Point[]) {
+  const reply = await actor.matrix({
+    costing: 'auto',
+    verbose: false,
+    sources: from.map(atTheKerb),
+    targets: to.map(atTheKerb),
+  });
+  const { durations, distances }: { durations: Table; distances: Table } = reply.sources_to_targets;
+  const targetKeys = to.map(keyOf);
+  from.map(keyOf).forEach((source, row) => {
+    targetKeys.forEach((target, column) => {
+      const [seconds, km] =
+        source === target ? [0, 0] : [durations[row]![column], distances[row]![column]];
+      if (seconds == null || km == null) return;
+      legs
+        .get(source)!
+        .set(target, { seconds: Math.round(seconds), meters: Math.round(km * 1000) });
+    });
+  });
+}

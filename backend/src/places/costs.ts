@@ -1,0 +1,17 @@
+/** What each liberty taken in reading an address costs. The cheapest reading wins. */
+export const COST = {
+  /** An abbreviation, a translation, one number of a shared building, or a district's name. */
+  variant: 0.25,
+  /** The name without its "Street" or "West", or with them elsewhere. */
+  partialName: 0.5,
+  unfinishedName: 0.75,
+  /** A neighbouring number or letter taken for a flat. */
+  unit: 0.25,
+  /** Per wrong letter. */
+  typo: 1,
+  strayWords: 0.25,
+  /** A reading that someone should look at before a parcel follows it. */
+  doubt: 1.5,
+  missingHouse: 3,
+  wrongTown: 3.5,
+};
