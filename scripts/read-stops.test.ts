@@ -1,0 +1,52 @@
+import { execFile } from 'node:child_process';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import { promisify } from 'node:util';
+import { describe, expect, it } from 'vitest';
+
+const SHARED = '../shared';
+
+async function run(...args) {
+  const command = ['--import', 'tsx', 'scripts/read-stops.ts', ...args];
+  return JSON.parse((await promisify(execFile)(process.execPath, command)).stdout);
+}
+
+function samplesIn(folder) {
+  if (!existsSync(`${SHARED}/${folder}`)) return [];
+  return readdirSync(`${SHARED}/${folder}`)
+    .map((name) => `${SHARED}/${folder}/${name}`)
+    .map((path) => [path, path.replace(/\.(csv|xlsx)$/, '.expected.json')])
+    .filter(([path, reading]) => path !== reading && existsSync(reading))
+    .map(([path, reading]) => [path, JSON.parse(readFileSync(reading, 'utf8'))]);
+}
+
+const words = (address) => address?.split(/[\s,]+/).join(' ');
+
+describe.skipIf(!existsSync(SHARED))('the files in ../shared, when it is present', () => {
+  it.each(samplesIn('import-samples'))('reads the stops of %s', async (path, expected) => {
+    const { stops, failed } = await run(path);
+    const read = stops.map((stop, at) => {
+      const listed = Object.keys(expected.stops[at] ?? {}).map((key) => [key, stop[key] ?? null]);
+      return Object.fromEntries(listed);
+    });
+    const tidy = (list) => list.map((stop) => ({ ...stop, address: words(stop.address) }));
+    expect(tidy(read)).toEqual(tidy(expected.stops));
+    expect(failed).toEqual(
+      expected.failed.map(({ row, reason }) => ({
+        row,
+        reason: reason ?? expect.stringContaining(`${row})`),
+      })),
+    );
+  });
+
+  it.each(samplesIn('xlsx'))('reads the cells of %s', async (path, expected) => {
+    const near = (cell) => (typeof cell === 'number' ? expect.closeTo(cell, 8) : cell);
+    expect(await run(path, '--cells')).toEqual(expected.map((row) => row.map(near)));
+  });
+});
+
+it('exits with the cause when a file cannot be read', async () => {
+  await expect(run('frontend/assets/icon.png')).rejects.toMatchObject({
+    code: 1,
+    stderr: /Save it/,
+  });
+});
