@@ -1,9 +1,7 @@
 import type { Clock, TextStore } from '../src/legs';
-import type { Leg, MatrixRequest, Point, RouteDoc, Territory } from '../src/model';
-import { createPlanner, type SearchStatus } from '../src/planning';
-import { fixNumbers, lineupOf, newStop, type StopDraft } from '../src/route';
-import { timetableOf } from '../src/schedule';
-import { nextId } from './sampleRoute';
+import type { Leg, MatrixRequest, Point, RouteDoc } from '../src/model';
+import type { StopDraft } from '../src/route';
+import { plannedRoute } from './plannedRoute';
 
 declare const setImmediate: (callback: () => void) => void;
 
@@ -86,47 +84,19 @@ export function scatteredHouses(count: number, seed = 1): StopDraft[] {
   }));
 }
 
-/** The planner with one route, wired as the app wires it. */
-export function planningRig(doc: RouteDoc, store = memoryStore(), clock = virtualClock()) {
-  const routeId = doc.route.id;
+/** A planned route on virtual time and a fake backend. */
+export function planningRig(doc: RouteDoc, store = memoryStore()) {
+  const clock = virtualClock();
   const backend = fakeBackend(clock);
-  const planner = createPlanner({
-    ...backend,
-    clock,
-    store,
-    read: () => (rig.deleted ? undefined : { doc: rig.doc, territory: rig.territory }),
-    edit: (_, change) => rig.edit(change),
-    report: (_, status) => (rig.status = { ...rig.status, ...status }),
-  });
-  void planner.start();
-
-  const rig = {
-    routeId,
+  const route = plannedRoute(doc, { ...backend, clock, store });
+  return Object.assign(route, {
     clock,
     store,
     backend,
-    planner,
-    doc,
-    deleted: false,
-    territory: undefined as Territory | undefined,
-    status: { running: false, result: null } as SearchStatus,
-    edit(change: (doc: RouteDoc) => RouteDoc): void {
-      rig.doc = fixNumbers(change(fixNumbers(rig.doc, rig.territory)), rig.territory);
-      planner.routesChanged();
-    },
-    add(drafts: StopDraft[]): void {
-      const stops = drafts.map((draft) => newStop(rig.doc, draft, nextId(), clock.now()));
-      rig.edit((doc) => planner.insertStops({ doc, territory: rig.territory }, stops, clock.now()));
-      planner.autoOptimize(routeId);
-    },
-    setOnline(online: boolean): void {
+    setOnline(online: boolean) {
       backend.online = online;
-      if (online) planner.signalReturned();
+      if (online) route.planner.signalReturned();
     },
-    pending: () => lineupOf(rig.doc, rig.territory).pending,
-    addresses: (): string[] => rig.pending().map((stop) => stop.address),
-    table: () => timetableOf(rig.doc, rig.territory, planner.legs(), clock.now()),
     settle: () => clock.pass(120_000),
-  };
-  return rig;
+  });
 }

@@ -1,3 +1,5 @@
+import { SLICE_MS } from '../optimizer';
+
 /** Time and scheduling, which the app supplies. */
 export interface Clock {
   /** Milliseconds since 1970. */
@@ -9,9 +11,6 @@ export interface Clock {
   /** Returns the function that cancels the timer. */
   after(ms: number, callback: () => void): () => void;
 }
-
-/** Half a frame, which leaves the other half for drawing. */
-export const SLICE_MS = 8;
 
 /** `items.map(work)` without blocking the screen. It stops short once no longer `wanted`. */
 export async function mapInSlices<Item, Result>(

@@ -1,5 +1,5 @@
 import type { Point } from '../model';
-import { nearestFinder } from './nearest';
+import { ALL_PAIRS_LIMIT, NEAREST_PRICED, nearestFinder } from '../optimizer';
 import { alongCurve, flatten } from './plane';
 import type { Fan } from './rectangles';
 import { pointAt, spotOf, type Spot } from './spot';
@@ -14,11 +14,10 @@ export interface Demand {
   spare: number;
 }
 
-/** Up to this many places, a search gets every leg between them. */
-export const FULL_MATRIX_LIMIT = 300;
+/** The stops, the start and the end. */
+const FULL_MATRIX_LIMIT = ALL_PAIRS_LIMIT + 2;
 /** Beyond this, the neighbours' legs would push each other out of the cache. */
 const NEIGHBOURS_LIMIT = 4000;
-const NEIGHBOURS = 16;
 
 /** A call's headers and round trip cost about as much as this many pairs. */
 const PAIRS_WORTH_A_CALL = 600;
@@ -54,7 +53,7 @@ function legsToNeighbours(spots: Spot[]): Demand {
   const nearestTo = nearestFinder(flatten(points), points.length);
   return {
     sources: curve.map((at) => spots[at]!),
-    targetsOf: (index) => nearestTo(curve[index]!, NEIGHBOURS).map((at) => spots[at]!),
+    targetsOf: (index) => nearestTo(curve[index]!, NEAREST_PRICED).map((at) => spots[at]!),
     arrange: asListed,
     spare: PAIRS_WORTH_A_CALL,
   };

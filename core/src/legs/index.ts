@@ -1,5 +1,5 @@
 export { NO_ROAD } from './block';
-export { mapInSlices, SLICE_MS, type Clock } from './clock';
+export type { Clock } from './clock';
 export { openLane } from './lane';
 export type { LegIndex } from './legIndex';
 export { openLegSupply, type LegSupply, type SupplyPorts } from './legSupply';

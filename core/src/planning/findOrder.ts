@@ -1,6 +1,6 @@
-import { SLICE_MS, spotOf, type Clock, type LegSupply } from '../legs';
+import { spotOf, type Clock, type LegSupply } from '../legs';
 import type { Point, Stop } from '../model';
-import { costOf, isBetter, startSearch } from '../optimizer';
+import { costOf, isBetter, SLICE_MS, startSearch } from '../optimizer';
 import { cautionFor } from './caution';
 import { inSequence, isSameSequence, pathOf, type Outing } from './outing';
 import { nodesOf, problemOf, stopsAt } from './problem';
