@@ -10,12 +10,14 @@ import { sweeper } from './auth/sweeper';
 import { billing } from './billing';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
+import { geocodeRoutes } from './geocode/routes';
 import { serveBrowsers } from './http/browsers';
 import { replyWithError } from './http/errorReplies';
 import { acceptEmptyJson } from './http/jsonBodies';
 import { privateLogger, type LogOptions } from './http/logging';
 import { legalRoutes } from './legal/routes';
 import type { Mailer } from './mail/mailer';
+import { mapRoutes, matrixRoutes, placeRoutes, type Geography } from './maps';
 import { supportConsole } from './support/routes';
 import { syncRoutes } from './sync/routes';
 
@@ -25,6 +27,7 @@ const DEFAULT_BODY_LIMIT = 64 * 1024;
 export interface AppParts {
   settings: Settings;
   db: Database;
+  geography: Geography;
   mailer: Mailer;
   secret: string;
   logStream?: LogOptions['stream'];
@@ -32,7 +35,7 @@ export interface AppParts {
 
 /** The whole HTTP API, the same in every mode. */
 export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
-  const { settings, db, mailer, secret } = parts;
+  const { settings, db, geography, mailer, secret } = parts;
   const app = Fastify({
     logger: privateLogger({ level: settings.LOG_LEVEL, stream: parts.logStream }),
     bodyLimit: DEFAULT_BODY_LIMIT,
@@ -57,6 +60,10 @@ export async function buildApp(parts: AppParts): Promise<FastifyInstance> {
   app.register(sweeper, { db });
   app.register(authRoutes, { db, codes, sessions });
   app.register(accountRoutes, { db });
+  app.register(placeRoutes, { db, geography });
+  app.register(geocodeRoutes, { db, geography });
+  app.register(matrixRoutes, { db, geography });
+  app.register(mapRoutes, { geography });
   app.register(billing, { db, settings });
   app.register(legalRoutes, { settings });
   app.register(syncRoutes, { db });

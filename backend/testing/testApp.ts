@@ -6,6 +6,7 @@ import type { Session } from '@multistop/core/model';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { buildApp, type AppParts } from '../src/app';
 import { readSettings, type Mode } from '../src/config/settings';
+import { standInGeography } from '../src/maps';
 import { openTestDatabase } from './testDatabase';
 
 interface TestAppOptions extends Partial<Omit<AppParts, 'settings'>> {
@@ -34,6 +35,7 @@ export async function startTestApp({ mode = 'local', env, extend, ...given }: Te
   const logs: string[] = [];
   const parts: AppParts = {
     settings: { ...readSettings('local', { LOG_LEVEL: 'info', DATA_DIR, ...env }), mode },
+    geography: standInGeography(),
     mailer: { sendCode: async (email, code) => void codes.set(email, code) },
     secret: 'a secret for tests, long enough to sign with',
     logStream: { write: (line) => void logs.push(line) },
