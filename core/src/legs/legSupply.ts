@@ -45,10 +45,11 @@ export function openLegSupply({ store, clock, isOnline, fetchMatrix }: SupplyPor
     const block = reply && blockOf(asked, reply, clock.now());
     if (!block || clearings !== clearingsBefore) return false;
     cache.add(block);
+    cancelAnnouncement ??= clock.after(ANNOUNCE_MS, announce);
     return true;
   }
 
-  async function fetchMissing(demand: Demand, wanted: () => boolean, onArrival?: () => void) {
+  async function fetchMissing(demand: Demand, wanted: () => boolean) {
     const now = clock.now();
     const fans = await mapInSlices(clock, wanted, demand.sources, (source, at) => {
       const { needs } = cache.index();
@@ -60,8 +61,7 @@ export function openLegSupply({ store, clock, isOnline, fetchMatrix }: SupplyPor
       while (!failed && wanted()) {
         const next = rectangles.next();
         if (next.done) return;
-        if (await fetchRectangle(next.value)) onArrival?.();
-        else failed = true;
+        if (!(await fetchRectangle(next.value))) failed = true;
       }
     }
     await Promise.all(Array.from({ length: CALLS_AT_ONCE }, keepFetching));
@@ -69,13 +69,13 @@ export function openLegSupply({ store, clock, isOnline, fetchMatrix }: SupplyPor
   }
 
   /** A fetch is planned only when its turn comes, so it never repeats the one before it. */
-  function fetcher(demandOf: (points: readonly Point[]) => Demand, onArrival?: () => void) {
+  function fetcher(demandOf: (points: readonly Point[]) => Demand) {
     const lane = openLane();
     return (points: readonly Point[], wanted: () => boolean): Promise<boolean> =>
       lane(async () => {
         await loading;
         await clock.pause();
-        const complete = wanted() && (await fetchMissing(demandOf(points), wanted, onArrival));
+        const complete = wanted() && (await fetchMissing(demandOf(points), wanted));
         if (cancelAnnouncement) announce();
         return complete;
       });
@@ -91,10 +91,7 @@ export function openLegSupply({ store, clock, isOnline, fetchMatrix }: SupplyPor
     index: cache.index,
 
     // Each resolves to whether all its legs are now fresh. ETAs never wait behind a search's legs.
-    fetchAlong: fetcher(
-      legsAlong,
-      () => (cancelAnnouncement ??= clock.after(ANNOUNCE_MS, announce)),
-    ),
+    fetchAlong: fetcher(legsAlong),
     fetchAmong: fetcher(legsAmong),
 
     load: () => (loading = cache.load().then(announce)),
