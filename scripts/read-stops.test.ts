@@ -1,7 +1,9 @@
 import { execFile } from 'node:child_process';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
+import { readSheet } from '@multistop/core/import';
 import { describe, expect, it } from 'vitest';
+import { rawCells, stopsIn } from './stopListReport';
 
 const SHARED = '../shared';
 
@@ -19,11 +21,12 @@ function samplesIn(folder) {
     .map(([path, reading]) => [path, JSON.parse(readFileSync(reading, 'utf8'))]);
 }
 
+const sheetAt = (path) => readSheet(readFileSync(path), path);
 const words = (address) => address?.split(/[\s,]+/).join(' ');
 
 describe.skipIf(!existsSync(SHARED))('the files in ../shared, when it is present', () => {
   it.each(samplesIn('import-samples'))('reads the stops of %s', async (path, expected) => {
-    const { stops, failed } = await run(path);
+    const { stops, failed } = stopsIn(await sheetAt(path));
     const read = stops.map((stop, at) => {
       const listed = Object.keys(expected.stops[at] ?? {}).map((key) => [key, stop[key] ?? null]);
       return Object.fromEntries(listed);
@@ -40,13 +43,13 @@ describe.skipIf(!existsSync(SHARED))('the files in ../shared, when it is present
 
   it.each(samplesIn('xlsx'))('reads the cells of %s', async (path, expected) => {
     const near = (cell) => (typeof cell === 'number' ? expect.closeTo(cell, 8) : cell);
-    expect(await run(path, '--cells')).toEqual(expected.map((row) => row.map(near)));
+    expect(rawCells(await sheetAt(path))).toEqual(expected.map((row) => row.map(near)));
   });
 });
 
 it('exits with the cause when a file cannot be read', async () => {
   await expect(run('frontend/assets/icon.png')).rejects.toMatchObject({
     code: 1,
-    stderr: /Save it/,
+    stderr: expect.stringContaining('Save it'),
   });
 });

@@ -23,7 +23,9 @@ describe('the stop form', () => {
 
   it('refuses a window that ends before it starts, until the end is moved a day', () => {
     const typed = { from: '22:00', to: '02:00' };
-    expect(save('08:00', typed).error.issues).toMatchObject([{ message: /\+1 day/, path: ['to'] }]);
+    expect(save('08:00', typed).error.issues).toMatchObject([
+      { message: expect.stringContaining('+1 day'), path: ['to'] },
+    ]);
     expect(save('08:00', { ...typed, toNextDay: true }).data.windowEnd).toBe(1440 + 120);
   });
 

@@ -25,9 +25,11 @@ export interface ReadRow {
   point?: Point;
   details: Partial<StopDetails>;
   problem?: string;
+  /** The problem is a cell that couldn't be understood, and not the place. */
+  badCell?: boolean;
 }
 
-export const EMPTY_ADDRESS = 'empty address';
+const EMPTY_ADDRESS = 'empty address';
 
 const { label, notes, customerPhone } = stopDetailsSchema.shape;
 
@@ -148,9 +150,16 @@ function readRow(table: Table, mapping: Mapping, route: RouteTiming, row: SheetR
     serviceMin: reader.readAll(['serviceMin'], readDuration)[0],
     ...readWindow(reader, route),
   };
-  const problem = reader.problems[0] ?? (address || point ? undefined : EMPTY_ADDRESS);
-  return { row: row.number, address, point, details, problem };
+  const read = withoutBadCell({ row: row.number, address, point, details });
+  const { problems } = reader;
+  return problems.length > 0 ? { ...read, problem: problems.join('. '), badCell: true } : read;
 }
+
+export const withoutBadCell = (row: ReadRow): ReadRow => ({
+  ...row,
+  badCell: false,
+  problem: row.address || row.point ? undefined : EMPTY_ADDRESS,
+});
 
 export const readStops = (table: Table, mapping: Mapping, route: RouteTiming): ReadRow[] =>
   table.rows.map((row) => readRow(table, mapping, route, row));

@@ -18,7 +18,10 @@ type Streamable = { internalStream(type: 'string'): JSZip.JSZipStreamHelper<stri
 const localName = (name: string) => name.slice(name.indexOf(':') + 1);
 
 function parserFor(visitor: XmlVisitor) {
-  const parser = new SaxesParser({ position: false });
+  const parser = new SaxesParser<{ xmlns: false; position: false }>({
+    xmlns: false,
+    position: false,
+  });
   let text = '';
   const collect = (piece: string) => void (text += piece);
   parser.on('text', collect);
