@@ -1,6 +1,8 @@
+export { shownText } from './cells/text';
 export * from './columns/roles';
-export { readSheet } from './file/readSheet';
-export { FileRefusal, requireSmallFile } from './limits';
-export * from './readRows';
-export { columnLetters, isNumberCell, shownText, type Cell, type Sheet } from './sheet';
-export * from './table';
+export { suggestMapping } from './columns/suggestMapping';
+export { tableOf, type Table } from './columns/table';
+export { readSheet } from './files/readSheet';
+export { columnLetters, FileRefused, requireFileSize, type Sheet } from './files/sheet';
+export * from './placeRows';
+export * from './readStops';

@@ -1,36 +1,36 @@
-/** What a column can hold, with the name that the driver sees. */
+/** What a column can hold, and what the driver calls it. */
 export const ROLE_NAMES = {
   address: 'Address',
   houseNumber: 'House number',
   unit: 'Flat or unit',
-  area: 'Town or postcode',
+  town: 'Town or postcode',
   label: 'Label',
   notes: 'Notes',
   phone: 'Phone',
   serviceMin: 'Time per job',
   windowStart: 'Window start',
   windowEnd: 'Window end',
-  window: 'Window, from and to',
+  window: 'Window, as a range',
   lat: 'Latitude',
   lon: 'Longitude',
-  point: 'Latitude, longitude',
+  coordinates: 'Latitude, longitude',
 } as const;
+
 export type Role = keyof typeof ROLE_NAMES;
 
-/** A role for each column; `null` leaves the column out. */
-export type Mapping = (Role | null)[];
+/** Each column's role; undefined for one that isn't imported. */
+export type Mapping = (Role | undefined)[];
 
-/** Several columns can share these roles, and are joined from left to right. */
-const JOINED: Role[] = ['address', 'houseNumber', 'unit', 'area', 'label', 'notes'];
+/** Roles whose columns are joined. Any other belongs to one column. */
+export const JOINED_ROLES: Role[] = ['address', 'houseNumber', 'unit', 'town', 'label', 'notes'];
 
-/** Gives a column its role, which it takes from any other if only one column can have it. */
-export const assignRole = (mapping: Mapping, column: number, role: Role | null): Mapping =>
-  mapping.map((held, at) => {
-    if (at === column) return role;
-    return held && held === role && !JOINED.includes(held) ? null : held;
+export const assignRole = (mapping: Mapping, column: number, role: Role | undefined): Mapping =>
+  mapping.map((held, index) => {
+    if (index === column) return role;
+    return held === role && role && !JOINED_ROLES.includes(role) ? undefined : held;
   });
 
 export const locatesStops = (mapping: Mapping) =>
   mapping.includes('address') ||
-  mapping.includes('point') ||
+  mapping.includes('coordinates') ||
   (mapping.includes('lat') && mapping.includes('lon'));
