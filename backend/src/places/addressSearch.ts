@@ -12,22 +12,29 @@ import { HouseFinder } from './houseNumbers';
 import { labelOf } from './label';
 import { QueryReader, type Reading } from './readings';
 import type { AddressStyle, House, Street } from './street';
+import { nameKey } from './tokens';
 import { postcodeCost } from './towns';
 
 const MAX_SUGGESTIONS = 8;
-/** Streets whose houses are fetched at a time, and in all, for one query. */
+/** Streets whose houses are fetched at a time, and in all for a suggestion or an imported row. */
 const BATCH = 16;
-const MAX_STREETS = 256;
+const MAX_STREETS_TYPING = 96;
+const MAX_STREETS_IMPORTING = 256;
+/** Costs closer than this differ only by spelling. */
+const TIE = COST.variant / 2;
 const CACHED_HOUSES = 150_000;
 /** Two matches this close are one door. */
 const SAME_PLACE_METERS = 100;
 
 export type HouseLoader = (streetIds: number[]) => Promise<Map<number, House[]>>;
 
+type Candidate = Reading & { rank: number };
+
 interface Match {
   place: FoundPlace;
+  reading: Reading;
   cost: number;
-  doubt: number;
+  doubtful: boolean;
 }
 
 /** Nearness settles ties, and never outweighs a better reading. */
@@ -35,6 +42,9 @@ const remoteness = (point: Point, near?: Point) =>
   near ? (0.9 * COST.variant) / (1 + 5000 / metersBetween(point, near)) : 0;
 
 const byCost = (a: { cost: number }, b: { cost: number }) => a.cost - b.cost;
+
+const isSameName = (a: Reading, b: Reading) =>
+  nameKey(a.street.names[0]!) === nameKey(b.street.names[0]!);
 
 /** Search over one map. Street names are matched in memory; houses are loaded as needed. */
 export class AddressSearch {
@@ -51,8 +61,9 @@ export class AddressSearch {
 
   /** Suggestions for what has been typed so far, best first. */
   async search(query: string, near?: Point): Promise<FoundPlace[]> {
-    const matches = await this.match(query, near, MAX_SUGGESTIONS, BATCH * 4);
-    return matches.slice(0, MAX_SUGGESTIONS).map(({ place }) => place);
+    const candidates = this.candidatesFor(query, near).slice(0, MAX_STREETS_TYPING);
+    const matches = await this.match(candidates, MAX_SUGGESTIONS, near);
+    return matches.map(({ place }) => place);
   }
 
   async geocode(addresses: string[]): Promise<(GeocodedPlace | null)[]> {
@@ -67,28 +78,32 @@ export class AddressSearch {
 
   /** The best match, `ambiguous` when another fits as well or when it took a doubtful reading. */
   private async bestMatch(address: string): Promise<GeocodedPlace | null> {
-    const [best, next] = await this.match(address, undefined, 2, MAX_STREETS);
+    const candidates = this.candidatesFor(address).slice(0, MAX_STREETS_IMPORTING);
+    const [best, next] = await this.match(candidates, 2);
     if (!best) return null;
-    const rivalled = next?.place.precision === best.place.precision && next.cost === best.cost;
-    return rivalled || best.doubt >= COST.doubt ? { ...best.place, ambiguous: true } : best.place;
+    const rivalled = next?.place.precision === best.place.precision && next.cost - best.cost < TIE;
+    // Park Road lacks the number, and Park Road North has it.
+    const named = candidates[0]!;
+    const strayed = best.reading.cost - named.cost > TIE && !isSameName(best.reading, named);
+    return rivalled || strayed || best.doubtful ? { ...best.place, ambiguous: true } : best.place;
   }
 
-  private async match(query: string, near: Point | undefined, wanted: number, maxStreets: number) {
-    const readings = this.reader.read(query);
-    const cheapest = new Map<Street, Reading & { rank: number }>();
-    for (const reading of readings) {
-      if (reading.cost >= (cheapest.get(reading.street)?.cost ?? Infinity)) continue;
-      cheapest.set(reading.street, {
-        ...reading,
-        rank: reading.cost + remoteness(reading.street, near),
-      });
+  /** The best reading of each street worth looking in, likeliest first. */
+  private candidatesFor(query: string, near?: Point): Candidate[] {
+    const cheapest = new Map<Street, Candidate>();
+    for (const reading of this.reader.read(query)) {
+      const { street, cost } = reading;
+      if (cost >= (cheapest.get(street)?.cost ?? Infinity)) continue;
+      cheapest.set(street, Object.assign(reading, { rank: cost + remoteness(street, near) }));
     }
-    const queue = [...cheapest.values()].sort((a, b) => a.rank - b.rank).slice(0, maxStreets);
+    const queue = [...cheapest.values()].sort((a, b) => a.rank - b.rank);
     // A street that fits well but lacks the house is the answer; a worse fit that has it is not.
-    const candidates = queue.filter(
+    return queue.filter(
       ({ cost, doubt }) => cost <= queue[0]!.cost + COST.typo || doubt === COST.wrongTown,
     );
+  }
 
+  private async match(candidates: Candidate[], wanted: number, near?: Point): Promise<Match[]> {
     let matches: Match[] = [];
     for (let at = 0; at < candidates.length; at += BATCH) {
       if ((matches[wanted - 1]?.cost ?? Infinity) <= candidates[at]!.rank) break;
@@ -97,7 +112,14 @@ export class AddressSearch {
       const found = batch.flatMap((r) => this.placesFor(r, finders.get(r.street.id), near));
       matches = distinct([...matches, ...found].sort(byCost), wanted);
     }
-    return matches.filter(({ cost }) => cost < matches[0]!.cost + COST.missingHouse);
+    // Once a house leads, streets that lack it and houses in other towns are only noise.
+    const [best] = matches;
+    return best?.place.precision === 'address'
+      ? matches.filter(
+          ({ place, cost }) =>
+            place.precision === 'address' && cost < best.cost + COST.missingHouse,
+        )
+      : matches;
   }
 
   private async findersFor(readings: Reading[]) {
@@ -121,8 +143,9 @@ export class AddressSearch {
         lon: point.lon,
         precision: house ? 'address' : 'street',
       },
+      reading,
       cost: reading.cost + cost + remoteness(point, near),
-      doubt: Math.max(reading.doubt, house ? cost : 0),
+      doubtful: !!reading.guessed || Math.max(reading.doubt, house ? cost : 0) >= COST.doubt,
     });
     const pointOf = ([, lat, lon]: House) => ({ lat, lon });
     if (number.length === 0) return [match(street, 0)];
@@ -140,13 +163,11 @@ export class AddressSearch {
 /** The first `count` matches that are different places. A shop and its building are one. */
 function distinct(matches: Match[], count: number): Match[] {
   const kept: Match[] = [];
-  const streetOf = ({ address }: FoundPlace) =>
-    address.split(',')[0]!.replace(/^\d\S* | \d\S*$/, '');
   for (const match of matches) {
-    const repeats = ({ place }: Match) =>
+    const repeats = ({ place, reading }: Match) =>
       place.precision === match.place.precision &&
-      streetOf(place) === streetOf(match.place) &&
-      metersBetween(place, match.place) < SAME_PLACE_METERS;
+      metersBetween(place, match.place) < SAME_PLACE_METERS &&
+      isSameName(reading, match.reading);
     if (kept.length < count && !kept.some(repeats)) kept.push(match);
   }
   return kept;

@@ -1,8 +1,10 @@
 /** What each liberty taken in reading an address costs. The cheapest reading wins. */
 export const COST = {
-  /** An abbreviation, a translation, one number of a shared building, or a district's name. */
+  /** "St" for "Street", or "ue" for "ü": enough to order two results, not to choose between them. */
+  spelling: 0.01,
+  /** Words in another order, one number of a shared building, or a district's name. */
   variant: 0.25,
-  /** The name without its "Street" or "West", or with them elsewhere. */
+  /** The name without its "Street" or "West". */
   partialName: 0.5,
   unfinishedName: 0.75,
   /** A neighbouring number or letter taken for a flat. */

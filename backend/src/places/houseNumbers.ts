@@ -70,10 +70,13 @@ export class HouseFinder {
   }
 
   private addIrregular(house: House) {
-    const numbers = listedNumbers(house[0]);
-    for (const tokens of numbers) {
+    const [tag, ...where] = house;
+    // A tag may hold a tenant's suite or the neighbours' numbers, which don't belong on a label.
+    const numbered = (number: string): House => [number, ...where];
+    const isOneNumber = /^\d+([-/]\d+| 1\/2)? ?[a-z]*$/i.test(tag);
+    for (const tokens of listedNumbers(tag)) {
       const key = numberKey(tokens);
-      this.add(key, house, numbers.length > 1 ? COST.variant : 0);
+      this.add(key, isOneNumber ? house : numbered(key), isOneNumber ? 0 : COST.variant);
       const [, block, lot] = /^(\d+)-(\d+[a-z]*)$/.exec(key) ?? [];
       if (block && lot && this.numberedByBlock) {
         this.add(block + (parseInt(lot) < 10 ? '0' : '') + lot, house, COST.variant);
@@ -81,7 +84,7 @@ export class HouseFinder {
       }
       const range = rangeOf(key).map(String);
       const others = range.length > 0 ? range : this.withoutFlat(tokens);
-      for (const other of others) this.add(other, house, COST.variant);
+      for (const other of others) this.add(other, numbered(other), COST.variant);
     }
   }
 

@@ -18,6 +18,7 @@ export interface Reading {
   cost: number;
   /** The most that any one liberty cost. */
   doubt: number;
+  guessed?: boolean;
 }
 
 interface Span {
@@ -117,21 +118,32 @@ export class QueryReader {
     const [trailForm] = trail === undefined ? [] : shorten(trail);
     if (trailForm && isStreetType(trailForm)) return [];
     if (lead && isDirection(shorten(lead)[0]!)) return [];
-    const touched = lead !== undefined || (trail !== undefined && !isNumeral(trail));
 
     const isStray = (token: Token) => !whereabouts.known.has(token);
-    const strays = [...tokens.slice(0, start), ...tokens.slice(end)].filter(isStray);
+    const [before, after] = [
+      tokens.slice(0, start).filter(isStray),
+      tokens.slice(end).filter(isStray),
+    ];
+    const strays = [...before, ...after];
     const unusedNumber = number.length === 0 && strays.some(({ text }) => isNumeral(text));
-    const doubtful = lead !== undefined || unusedNumber || (trailForm && isDirection(trailForm));
-    const strayCost = doubtful ? COST.doubt : strays.length > 0 ? COST.strayWords : 0;
+    // The "W" of "1055 W Georgia" could pass for a house's letter.
+    const letter = numberFirst && number.at(-1)?.gap === ' ' ? number.at(-1)!.text : undefined;
+    const doubtful = lead !== undefined || isDirection(trailForm ?? letter ?? '');
+    const strayCost = Math.max(
+      strays.length > 0 ? COST.strayWords : 0,
+      doubtful ? COST.doubt : 0,
+      unusedNumber ? COST.missingHouse : 0,
+    );
+    // Part of a name counts only when nothing else that was typed could be the street.
+    const needsWhole = before.length > 0 || trail !== undefined || unusedNumber;
 
-    return matches.flatMap(({ streets, cost, whole }) => {
-      if (!whole && (touched || unusedNumber)) return [];
+    return matches.flatMap(({ streets, cost, whole, guessed }) => {
+      if (!whole && needsWhole) return [];
       return streets.map((street) => {
         const townCost = this.towns.costOf(street, whereabouts);
         const doubt = Math.max(cost, strayCost, townCost);
         const total = cost + strayCost + townCost;
-        return { street, number, numberFirst, whereabouts, doubt, cost: total };
+        return { street, number, numberFirst, whereabouts, doubt, guessed, cost: total };
       });
     });
   }

@@ -3,13 +3,15 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { COST } from './costs';
 import type { Street } from './street';
 import { joinWords, shortKey, wordsOf } from './tokens';
-import { isDirection, isNumeral, isQualifier, isStreetType, shorten } from './vocabulary';
+import { isDirection, isNumeral, isQualifier, isStreetType, shorten, squeeze } from './vocabulary';
 
 export interface NameMatch {
   streets: Street[];
   cost: number;
   /** The whole name was given, rather than part of it. */
   whole: boolean;
+  /** Only its first few letters were given. */
+  guessed?: boolean;
 }
 
 interface Entry extends NameMatch {
@@ -18,6 +20,7 @@ interface Entry extends NameMatch {
 
 /** Bounds the work for a prefix that fits much of a large map. */
 const MAX_COMPLETIONS = 4000;
+const TELLING_PREFIX = 8;
 
 const isKind = (test: (short: string) => boolean) => (word: string) =>
   shorten(word).length === 1 && test(shorten(word)[0]!);
@@ -45,12 +48,15 @@ function* partialNames(words: string[]): Generator<[string[], number]> {
   }
 }
 
-/** As written, abbreviated, and abbreviated up to the word that may be half typed. */
-const spellings = (words: string[]): [string, number][] => [
-  [joinWords(words), 0],
-  [shortKey(words), COST.variant],
-  [joinWords([shortKey(words.slice(0, -1)), words.at(-1)!]), COST.variant],
+/** Spellings that leave the last word unabbreviated, since it may be half typed. */
+const openSpellings = (words: string[]) => [
+  joinWords(words),
+  joinWords(words.map(squeeze)),
+  joinWords([shortKey(words.slice(0, -1)), squeeze(words.at(-1)!)]),
 ];
+
+/** The first is as written. */
+const spellings = (words: string[]) => [...new Set([...openSpellings(words), shortKey(words)])];
 
 /** Finds streets by a name that is whole, half typed or misspelled. */
 export class StreetNames {
@@ -72,7 +78,8 @@ export class StreetNames {
     const added = new Set<string>();
     for (const [variant, variantCost] of [[words, 0] as const, ...partialNames(words)]) {
       const whole = variant.length === words.length;
-      for (const [key, cost] of spellings(variant)) {
+      for (const [i, key] of spellings(variant).entries()) {
+        const cost = i > 0 ? COST.spelling : 0;
         if (added.has(key)) continue;
         added.add(key);
         this.entries
@@ -82,15 +89,10 @@ export class StreetNames {
     }
   }
 
-  private keysFor(words: string[]) {
-    return [...new Set(spellings(words).map(([key]) => key))];
-  }
-
   exact(words: string[]): NameMatch[] {
-    const typed = joinWords(words);
-    return this.keysFor(words).flatMap((key) =>
+    return spellings(words).flatMap((key, i) =>
       (this.entries.get(key) ?? []).map((entry) =>
-        key === typed ? entry : { ...entry, cost: Math.max(entry.cost, COST.variant) },
+        i > 0 ? { ...entry, cost: entry.cost + COST.spelling } : entry,
       ),
     );
   }
@@ -98,13 +100,16 @@ export class StreetNames {
   startingWith(words: string[]): NameMatch[] {
     const matches: NameMatch[] = [];
     const finished = words.slice(0, -1).flatMap(shorten).filter(isNumeral);
-    // The last word stays as typed: shortened, "street" would begin "Stewart Road".
-    const prefixes = new Set([joinWords(words), spellings(words)[2]![0]]);
-    for (const prefix of prefixes) {
+    for (const prefix of new Set(openSpellings(words))) {
       for (const entries of this.entries.atPrefix(prefix).values()) {
         for (const { streets, cost, qualifiers } of entries) {
           if (!finished.every((numeral) => qualifiers.includes(numeral))) continue;
-          matches.push({ streets, whole: false, cost: cost + COST.unfinishedName });
+          matches.push({
+            streets,
+            whole: false,
+            guessed: prefix.length < TELLING_PREFIX,
+            cost: cost + COST.unfinishedName,
+          });
         }
         if (matches.length > MAX_COMPLETIONS) return matches;
       }
@@ -118,7 +123,7 @@ export class StreetNames {
     const letters = short.filter((word) => !isQualifier(word)).join('').length;
     if (letters < (qualifiers.length > 0 ? 3 : 4)) return [];
     const digits = (key: string) => key.replace(/[^\d ]/g, '');
-    return this.keysFor(words).flatMap((key) =>
+    return spellings(words).flatMap((key) =>
       // The tree counts two swapped letters as two edits; to a typist they are one.
       [...this.entries.fuzzyGet(key, 2)].flatMap(([found, [entries]]) => {
         const { steps } = editDistance(key, found);

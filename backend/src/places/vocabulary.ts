@@ -13,7 +13,7 @@ const STREET_TYPES = table(`
   pkwy parkway pky, hwy highway, expy expressway expwy, fwy freeway, tpke turnpike tpk, cir circle,
   cres crescent cr, sq square, trl trail, wy way, aly alley, cl close, gdns gardens, gr grove,
   pde parade, xing crossing, cv cove, cct circuit, esp esplanade, rte route, ch chemin,
-  imp impasse, loop, mews, row, walk, weg, gasse, allee, ring, ru rue, rua, calle, via,
+  imp impasse, loop, mews, row, walk, weg, gasse, allee, ring, rue, rua, calle, via,
   pza piazza, ul ulica`);
 
 const DIRECTIONS = table(`
@@ -26,24 +26,24 @@ const OTHER_WORDS = table(`
   11 eleventh, 12 twelfth, 13 thirteenth, 14 fourteenth, 15 fifteenth, 16 sixteenth,
   17 seventeenth, 18 eighteenth, 19 nineteenth, 20 twentieth`);
 
-/** Lower case without accents. "ü", "ue" and "u" become one, since people type all three. */
+/** Lower case without accents. */
 export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}'’`´]/gu, '')
-    .replace(/[ßøæœłđðþı]/g, (letter) => PLAIN_LETTERS[letter]!)
-    .replace(/([aou])e+/g, '$1');
+    .replace(/[ßøæœłđðþı]/g, (letter) => PLAIN_LETTERS[letter]!);
 }
+
+/** Makes "ue" one with a folded "ü", since people type both. */
+export const squeeze = (word: string) => word.replace(/([aou])e+/g, '$1');
 
 // prettier-ignore
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss', ø: 'o', æ: 'a', œ: 'o', ł: 'l', đ: 'd', ð: 'd', þ: 'th', ı: 'i',
 };
 
-const SHORT_FORMS = new Map(
-  [...STREET_TYPES, ...DIRECTIONS, ...OTHER_WORDS].map(([word, short]) => [fold(word), short]),
-);
+const SHORT_FORMS = new Map([...STREET_TYPES, ...DIRECTIONS, ...OTHER_WORDS]);
 const TYPE_FORMS = new Set(STREET_TYPES.values());
 const DIRECTION_FORMS = new Set(DIRECTIONS.values());
 
@@ -52,7 +52,7 @@ export function shorten(word: string): string[] {
   const known = SHORT_FORMS.get(word);
   if (known) return [known];
   const stem = /^(.{2,})(?:strasse|straat|str)$/.exec(word)?.[1];
-  return stem ? [stem, 'st'] : [word];
+  return stem ? [squeeze(stem), 'st'] : [squeeze(word)];
 }
 
 export const isStreetType = (short: string) => TYPE_FORMS.has(short);
@@ -63,7 +63,7 @@ export const isNumeral = (word: string) => /^\d/.test(word);
 export const isQualifier = (short: string) =>
   isStreetType(short) || isDirection(short) || isNumeral(short);
 
-const wordSet = (words: string) => new Set(words.split(/\s+/).map(fold));
+const wordSet = (words: string) => new Set(words.split(/\s+/));
 
 export const FLOOR_WORDS = wordSet('floor floors fl flr stock etage og krs piso');
 export const UNIT_WORDS = wordSet(`# apt apartment appt app unit suite ste flat room rm bldg

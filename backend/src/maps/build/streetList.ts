@@ -1,7 +1,8 @@
 import type { Point } from '@multistop/core/model';
 import { metersBetween } from '@multistop/core/schedule';
 import type { House, Street } from '../../places/street';
-import { nameKey, postcodeKey } from '../../places/tokens';
+import { nameKey, postcodeKey, wordsOf } from '../../places/tokens';
+import { isStreetType, shorten } from '../../places/vocabulary';
 import type { Address, Survey } from './survey';
 import { townFinder, type Locality } from './townFinder';
 
@@ -32,6 +33,14 @@ function mostCentral(points: Point[]): Point {
   const mean = (axis: keyof Point) => points.reduce((sum, p) => sum + p[axis], 0) / points.length;
   const centre = { lat: mean('lat'), lon: mean('lon') };
   return points.reduce((a, b) => (metersBetween(b, centre) < metersBetween(a, centre) ? b : a));
+}
+
+/** Mappers sometimes run the town into the street's tag: "Howe St. Vancouver". */
+function withoutTown(street: string, town: string): string {
+  if (!town || !street.endsWith(` ${town}`)) return street;
+  const name = street.slice(0, -town.length - 1);
+  const words = wordsOf(name).flatMap(shorten);
+  return words.length > 1 && isStreetType(words.at(-1)!) ? name : street;
 }
 
 /** Groups an extract's roads and addresses into streets, one per name and town. */
@@ -67,9 +76,10 @@ export function listStreets(survey: Survey): StreetRecord[] {
     road.names.forEach((name, i) => vote(draft.spellings, name, i === 0 ? ROAD_VOTES : 0));
   }
   for (const address of survey.addresses) {
-    const draft = draftFor(address.street, address, address.town);
+    const name = withoutTown(address.street, address.town || localityAt(address).town);
+    const draft = draftFor(name, address, address.town);
     draft.addresses.push(address);
-    vote(draft.spellings, address.street);
+    vote(draft.spellings, name);
   }
 
   return [...drafts.values()].map(({ addresses, roadPoints, ...draft }, id) => {
@@ -85,8 +95,7 @@ export function listStreets(survey: Survey): StreetRecord[] {
         areas: [...new Set([...draft.localities].flatMap(({ areas }) => areas))],
         postcodes: [...new Set([...postcodes].map(postcodeKey))],
       },
-      // Reversed, so that a building comes before the shops inside it.
-      houses: addresses.reverse().map((a): House => [a.number, a.lat, a.lon, a.postcode]),
+      houses: addresses.map((a): House => [a.number, a.lat, a.lon, a.postcode]),
     };
   });
 }
