@@ -1,4 +1,12 @@
-import { readStops, suggestMapping, tableOf, tallyOf, type Sheet } from '@multistop/core/import';
+import {
+  isNumberCell,
+  locatesStops,
+  readStops,
+  suggestMapping,
+  tableOf,
+  tallyOf,
+  type Sheet,
+} from '@multistop/core/import';
 import { writeClockTime } from '@multistop/core/schedule';
 
 const NEW_ROUTE = { startTime: 8 * 60, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone };
@@ -7,7 +15,7 @@ export function rawCells({ rows }: Sheet) {
   const grid: unknown[][] = [];
   for (const { number, cells } of rows) {
     const values = Array.from(cells, (cell) =>
-      typeof cell === 'object' ? cell.number : cell === '' ? null : (cell ?? null),
+      isNumberCell(cell) ? cell.number : cell === '' ? null : (cell ?? null),
     );
     grid[number - 1] = values.slice(0, values.findLastIndex((value) => value !== null) + 1);
   }
@@ -17,7 +25,9 @@ export function rawCells({ rows }: Sheet) {
 /** What the Import screen would hold with its suggested mapping, before geocoding. */
 export function stopsIn(sheet: Sheet) {
   const table = tableOf(sheet);
-  const rows = readStops(table, suggestMapping(table), NEW_ROUTE);
+  const mapping = suggestMapping(table);
+  if (!locatesStops(mapping)) throw new Error('No column holds addresses or coordinates.');
+  const rows = readStops(table, mapping, NEW_ROUTE);
   const clock = (minutes?: number | null) =>
     typeof minutes === 'number' ? writeClockTime(minutes) : undefined;
   const stops = rows

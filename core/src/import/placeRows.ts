@@ -1,4 +1,10 @@
-import type { FoundPlace, GeocodedPlace, ImportJob } from '../model';
+import {
+  MAX_ADDRESS_LENGTH,
+  stopDetailsSchema,
+  type FoundPlace,
+  type GeocodedPlace,
+  type ImportJob,
+} from '../model';
 import { placeAt, type StopDraft } from '../route';
 import type { ReadRow } from './readStops';
 
@@ -42,14 +48,22 @@ export async function placeRows(
 
 export type FixedRow = ReadRow & { approximate?: boolean };
 
-/** The driver's own pick. The file's wording, with its flat number, stays with the stop. */
+const UNIT =
+  /(?:\b(?:apt|apartment|flat|unit|suite|ste|floor|room)\b\.? ?#?|#) ?(?:[a-z]?\d[\w-]*|[a-z]\b)/gi;
+
+/** The driver's own pick. A flat number stays in the address, and what it replaces in the notes. */
 export function fixRow(row: ReadRow, { address, lat, lon, precision }: FoundPlace): FixedRow {
   const approximate = precision === 'street';
   const fixed = { ...row, point: { lat, lon }, approximate, problem: undefined };
-  if (row.address === '' || address.startsWith(row.address)) return { ...fixed, address };
-  if (approximate) return fixed;
-  const notes = [row.details.notes, `In the file: ${row.address}`].filter(Boolean).join('\n');
-  return notes.length > 500 ? fixed : { ...fixed, address, details: { ...row.details, notes } };
+  // The map lacks the house, so the file's number is the only one there is.
+  if (approximate && row.address) return fixed;
+
+  const units = row.unit ? [row.unit] : (row.address.match(UNIT) ?? []);
+  const withUnits = [address, ...units].join(', ').slice(0, MAX_ADDRESS_LENGTH);
+  const written = !address.startsWith(row.address) && `In the file: ${row.address}`;
+  const notes = [row.details.notes, written].filter(Boolean).join('\n');
+  const fits = stopDetailsSchema.shape.notes.safeParse(notes).success;
+  return { ...fixed, address: withUnits, details: fits ? { ...row.details, notes } : row.details };
 }
 
 /** The rows that are ready, as stops. They keep the address as the file wrote it. */

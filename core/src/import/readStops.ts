@@ -7,14 +7,16 @@ import {
   type Route,
   type StopDetails,
 } from '../model';
+import { parseCoordinates } from '../route';
 import { guessWindow } from '../schedule';
 import { readDegrees, readPoint } from './cells/degrees';
 import { readDuration } from './cells/duration';
-import { BadCell, readPhone, readText, shownText } from './cells/text';
-import { readWindowCell, type CellTime, type CellWindow } from './cells/time';
-import { ROLE_NAMES, type Mapping, type Role } from './columns/roles';
+import { readCode, readPhone, readText } from './cells/text';
+import { readWindowCell, type CellWindow } from './cells/time';
+import type { Mapping, Role } from './columns/roles';
 import type { Table } from './columns/table';
-import { columnLetters, isBlank, type Cell, type SheetRow } from './files/sheet';
+import { isBlank, type Cell, type SheetRow } from './files/sheet';
+import { columnsByRole, remembering, RowReader } from './rowReader';
 
 export type RouteTiming = Pick<Route, 'startTime' | 'timeZone'>;
 
@@ -22,110 +24,95 @@ export type RouteTiming = Pick<Route, 'startTime' | 'timeZone'>;
 export interface ReadRow {
   row: number;
   address: string;
+  /** The part of the address that came from a flat or unit column. */
+  unit: string;
   point?: Point;
   details: Partial<StopDetails>;
   problem?: string;
-  /** The problem is a cell that couldn't be understood, and not the place. */
-  badCell?: boolean;
+  /** The cells to correct, when the problem is with them and not with the place. */
+  badColumns?: number[];
 }
 
 const EMPTY_ADDRESS = 'empty address';
+const SHIFTED = 'More cells than the header has; put quotes around a value with a comma';
 
 const { label, notes, customerPhone } = stopDetailsSchema.shape;
+const MAX_LENGTH = {
+  label: label.maxLength,
+  notes: notes.maxLength,
+  phone: customerPhone.maxLength,
+  address: MAX_ADDRESS_LENGTH,
+};
 
-/** Reads a row's cells by role, noting each that can't be understood in place of its value. */
-function cellReader({ headers }: Table, mapping: Mapping, { number, cells }: SheetRow) {
-  const problems: string[] = [];
-  function readAll<Value>(roles: Role[], read: (cell: Cell, header: string, role: Role) => Value) {
-    const values: Value[] = [];
-    mapping.forEach((role, column) => {
-      const cell = cells[column];
-      if (!role || !roles.includes(role) || isBlank(cell)) return;
-      try {
-        values.push(read(cell, headers[column] ?? '', role));
-      } catch (error) {
-        if (!(error instanceof BadCell)) throw error;
-        const place = `${headers[column]?.slice(0, 30) || ROLE_NAMES[role]} (${columnLetters(column)}${number})`;
-        problems.push(`${place}: "${shownText(cell).slice(0, 30)}" ${error.message}`);
-      }
-    });
-    return values;
-  }
-  return { problems, readAll };
-}
-type CellReader = ReturnType<typeof cellReader>;
-
-function joined(
-  { readAll }: CellReader,
-  roles: Role[],
-  separator: string,
-  maxLength: number | null,
-  read = readText,
-): string {
-  let length = -separator.length;
-  const fitting = (cell: Cell) => {
-    const text = read(cell);
-    length += separator.length + text.length;
-    if (maxLength && length > maxLength) throw new BadCell(`is over ${maxLength} characters`);
-    return text;
-  };
-  return readAll(roles, fitting).filter(Boolean).join(separator);
+function fitting(reader: RowReader, role: keyof typeof MAX_LENGTH, text: string): string {
+  const limit = MAX_LENGTH[role] ?? Infinity;
+  if (text.length > limit) reader.blame(role, `is over ${limit} characters`);
+  return text.slice(0, limit);
 }
 
-function readAddress(reader: CellReader): string {
-  const part = (roles: Role[], separator: string) =>
-    joined(reader, roles, separator, MAX_ADDRESS_LENGTH);
-  const street = part(['houseNumber', 'address'], ' ');
+function readAddress(reader: RowReader, numberComesFirst: boolean) {
+  const street = reader.read('address', readCode).join(', ');
+  const unit = reader.read('unit', readCode).join(', ');
   // A town alone is not somewhere to deliver to.
-  if (street === '') return '';
-  const address = [street, part(['unit'], ', '), part(['town'], ', ')]
+  if (street === '') return { address: '', unit };
+  const number = reader.read('houseNumber', readCode).join(' ');
+  const line = (numberComesFirst ? `${number} ${street}` : `${street} ${number}`).trim();
+  const address = [line, unit, ...reader.read('town', readCode)]
     .filter(Boolean)
     .join(', ')
-    .replace(/,?\n/g, ', ')
-    .replace(/\s+/g, ' ');
-  if (address.length <= MAX_ADDRESS_LENGTH) return address;
-  reader.problems.push(`The address is over ${MAX_ADDRESS_LENGTH} characters`);
-  return address.slice(0, MAX_ADDRESS_LENGTH);
+    .replace(/,?\s{2,}|,?[\t\n]/g, (gap) => (/[,\n]/.test(gap) ? ', ' : ' '));
+  return { address: fitting(reader, 'address', address), unit };
 }
 
-function readCoordinates({ readAll, problems }: CellReader): Point | undefined {
-  const known = problems.length;
-  const [lat] = readAll(['lat'], (cell) => readDegrees(cell, 'lat'));
-  const [lon] = readAll(['lon'], (cell) => readDegrees(cell, 'lon'));
-  const [pair] = readAll(['coordinates'], readPoint);
-  if ((lat === undefined) !== (lon === undefined) && problems.length === known) {
-    problems.push(`The ${lat === undefined ? 'latitude' : 'longitude'} is missing`);
-  }
-  const point = lat !== undefined && lon !== undefined ? { lat, lon } : pair;
+function readCoordinates(reader: RowReader): Point | undefined {
+  const known = reader.problems.length;
+  const [lat] = reader.read('lat', (cell) => readDegrees(cell, 'lat'));
+  const [lon] = reader.read('lon', (cell) => readDegrees(cell, 'lon'));
+  const [pair] = reader.read('coordinates', readPoint);
   // Exports write 0, 0 for "unknown".
-  return point?.lat === 0 && point.lon === 0 ? undefined : point;
+  if (!lat && !lon) return pair?.lat || pair?.lon ? pair : undefined;
+  if (lat !== undefined && lon !== undefined) return { lat, lon };
+  if (reader.problems.length === known) {
+    reader.blame(lat ? 'lat' : 'lon', `has no ${lat ? 'longitude' : 'latitude'} beside it`);
+    reader.offer(lat ? 'lon' : 'lat');
+  }
+  return undefined;
 }
 
-const differ = (a?: CellTime, b?: CellTime) => a && b && a.minutes !== b.minutes;
+const LONE_TIME_IS = { windowStart: 'from', windowEnd: 'to', window: undefined } as const;
+const WINDOW_ROLES = ['windowStart', 'windowEnd', 'window'] as const;
 
-function readWindow({ readAll, problems }: CellReader, route: RouteTiming) {
+function readWindow(reader: RowReader, readCell: (cell: Cell) => CellWindow, startTime: number) {
   const ends: CellWindow = {};
-  readAll(['windowStart', 'windowEnd', 'window'], (cell, _header, role) => {
-    const read = readWindowCell(cell, route.timeZone);
-    if (read.at && role === 'window') {
-      throw new BadCell('could be a start or an end; give a range, or set the column to one');
+  let lastRole: Role = 'windowEnd';
+  for (const role of WINDOW_ROLES) {
+    const [read] = reader.read(role, readCell);
+    if (!read) continue;
+    if (read.at && !LONE_TIME_IS[role]) {
+      reader.blame(role, 'could be a start or an end; give a range, or set the column to one');
     }
-    const start = read.from ?? (role === 'windowStart' ? read.at : undefined);
-    const end = read.to ?? (role === 'windowEnd' ? read.at : undefined);
-    if (differ(start, ends.from) || differ(end, ends.to)) {
-      throw new BadCell("disagrees with the row's other time");
+    for (const side of ['from', 'to'] as const) {
+      const time = side === LONE_TIME_IS[role] ? (read[side] ?? read.at) : read[side];
+      if (!time) continue;
+      ends[side] ??= time;
+      lastRole = role;
+      if (ends[side].minutes !== time.minutes) {
+        reader.blame(role, "disagrees with the row's other time");
+      }
     }
-    ends.from ??= start;
-    ends.to ??= end;
-  });
+  }
+
   const { from, to } = ends;
-  const window = guessWindow(route.startTime, from?.minutes ?? null, to?.minutes ?? null);
-  const overnight = from?.day && to?.day && from.day !== to.day;
-  if (overnight && window.windowEnd !== null && window.windowEnd < MINUTES_PER_DAY) {
-    window.windowEnd += MINUTES_PER_DAY;
+  const endsAtMidnight = to?.minutes === 0 && !!from?.minutes;
+  const end = endsAtMidnight ? MINUTES_PER_DAY : (to?.minutes ?? null);
+  const window = guessWindow(startTime, from?.minutes ?? null, end);
+  if (from?.day && to?.day && from.day !== to.day) {
+    if (to.minutes > from.minutes) reader.blame(lastRole, 'is on another day than the start');
+    else window.windowEnd = to.minutes + MINUTES_PER_DAY;
   }
   if (isWindowInOrder(window) && (window.windowEnd ?? 0) < 2 * MINUTES_PER_DAY) return window;
-  problems.push("The window end isn't after the window start");
+  reader.blame(lastRole, "doesn't end the window after it starts");
+  reader.offer('windowStart');
   return {};
 }
 
@@ -136,30 +123,48 @@ function isShifted({ cells }: SheetRow, expected: number | undefined): boolean {
   return !cells.slice(expected).every(isBlank) || cells.some(followsComma);
 }
 
-function readRow(table: Table, mapping: Mapping, route: RouteTiming, row: SheetRow): ReadRow {
-  const reader = cellReader(table, mapping, row);
-  if (isShifted(row, table.expectedCells)) {
-    reader.problems.push('More cells than the header has; put quotes around a value with a comma');
-  }
-  const address = readAddress(reader);
-  const point = readCoordinates(reader);
-  const details = {
-    label: joined(reader, ['label'], ' ', label.maxLength),
-    notes: joined(reader, ['notes'], '\n', notes.maxLength),
-    customerPhone: joined(reader, ['phone'], ' ', customerPhone.maxLength, readPhone),
-    serviceMin: reader.readAll(['serviceMin'], readDuration)[0],
-    ...readWindow(reader, route),
-  };
-  const read = withoutBadCell({ row: row.number, address, point, details });
-  const { problems } = reader;
-  return problems.length > 0 ? { ...read, problem: problems.join('. '), badCell: true } : read;
+export function readStops(table: Table, mapping: Mapping, route: RouteTiming): ReadRow[] {
+  const columns = columnsByRole(mapping);
+  const numberComesFirst = mapping.indexOf('houseNumber') < mapping.indexOf('address');
+  const serviceHeader = table.headers[mapping.indexOf('serviceMin')] ?? '';
+  const readService = remembering((cell) => readDuration(cell, serviceHeader));
+  const readTimes = remembering((cell) => readWindowCell(cell, route.timeZone));
+
+  return table.rows.map((row) => {
+    const reader = new RowReader(table.headers, columns, row);
+    const { address, unit } = readAddress(reader, numberComesFirst);
+    const point = readCoordinates(reader) ?? parseCoordinates(address) ?? undefined;
+    const { windowStart, windowEnd }: Partial<StopDetails> = readWindow(
+      reader,
+      readTimes,
+      route.startTime,
+    );
+    const details = {
+      label: fitting(reader, 'label', reader.read('label', readText).join(' ')),
+      notes: fitting(reader, 'notes', reader.read('notes', readText).join('\n')),
+      customerPhone: fitting(reader, 'phone', reader.read('phone', readPhone).join(' ')),
+      serviceMin: reader.read('serviceMin', readService)[0],
+      windowStart,
+      windowEnd,
+    };
+    const read: ReadRow = { row: row.number, address, unit, point, details };
+    if (isShifted(row, table.expectedCells)) {
+      return { ...read, problem: SHIFTED, badColumns: Object.values(columns).flat() };
+    }
+    if (reader.problems.length > 0) {
+      return { ...read, problem: reader.problems.join('. '), badColumns: reader.badColumns };
+    }
+    return address || point ? read : { ...read, problem: EMPTY_ADDRESS };
+  });
 }
 
-export const withoutBadCell = (row: ReadRow): ReadRow => ({
-  ...row,
-  badCell: false,
-  problem: row.address || row.point ? undefined : EMPTY_ADDRESS,
-});
-
-export const readStops = (table: Table, mapping: Mapping, route: RouteTiming): ReadRow[] =>
-  table.rows.map((row) => readRow(table, mapping, route, row));
+/** Reads a row whose cells the driver has corrected. */
+export function readCorrected(
+  table: Table,
+  mapping: Mapping,
+  route: RouteTiming,
+  { number, cells }: SheetRow,
+): ReadRow {
+  const corrected = { ...table, rows: [{ number, cells }], expectedCells: undefined };
+  return readStops(corrected, mapping, route)[0]!;
+}

@@ -1,8 +1,14 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
 import Papa from 'papaparse';
-import { headerScore } from '../columns/headerWords';
-import { appendRow, FileRefused, MAX_TITLE_ROWS, type Sheet, type SheetRow } from './sheet';
+import { countHeadings } from '../columns/headings';
+import { decodeText } from './decodeText';
+import {
+  appendRow,
+  FileRefused,
+  MAX_TITLE_ROWS,
+  wrongKind,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
 
 /** Commas come last and lose ties, since addresses are full of them. */
 const SEPARATORS = ['\t', ';', '|', ','];
@@ -10,21 +16,22 @@ const SAMPLE_LENGTH = 20_000;
 
 /** A space before an opening quote would stop it from being one. */
 const tighten = (text: string, separator: string) =>
-  text.replace(new RegExp(`([${separator}]) +(?="[^"])`, 'g'), '$1');
+  text.replace(new RegExp(`(^|[${separator}]) +(?="[^"])`, 'gm'), '$1');
 
 /** The separator that gives the best header, or else splits the most rows. */
 function chooseSeparator(text: string): string {
   const declared = /^"?sep=([\t;|,])/i.exec(text)?.[1];
   if (declared) return declared;
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const scores = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(tighten(text.slice(0, SAMPLE_LENGTH), delimiter), {
+    const { data } = Papa.parse<string[]>(tighten(sample, delimiter), {
       delimiter,
       newline: '\n',
       skipEmptyLines: 'greedy',
       preview: 2 * MAX_TITLE_ROWS,
     });
     const split = data.filter((cells) => cells.length > 1);
-    const header = Math.max(0, ...split.map(headerScore));
+    const header = Math.max(0, ...split.map(countHeadings));
     return header + (split.length > data.length / 2 ? 0.5 : 0);
   });
   const best = Math.max(...scores);
@@ -32,10 +39,9 @@ function chooseSeparator(text: string): string {
 }
 
 export function readDelimited(bytes: Uint8Array): Sheet {
-  const text = legacyHookDecode(bytes, detect(bytes) ?? 'utf-8').replace(/\r\r?\n?/g, '\n');
-  if (text.includes('\0')) {
-    throw new FileRefused("The file isn't text or a workbook. Save it as CSV (UTF-8) or .xlsx.");
-  }
+  const text = decodeText(bytes).replace(/\r\r?\n|\r/g, '\n');
+  if (text.includes('\0')) throw wrongKind('neither text nor a workbook');
+  if (/^\s*(<[!?a-z]|\[\s*[[{]|\{\s*["\\])/i.test(text)) throw wrongKind('a document, not a table');
   const delimiter = chooseSeparator(text);
   const rows: SheetRow[] = [];
   // A spreadsheet gives the `sep=` line no row.
@@ -44,6 +50,8 @@ export function readDelimited(bytes: Uint8Array): Sheet {
   Papa.parse<string[]>(body, {
     delimiter,
     newline: '\n',
+    // Fast mode splits every line before the first can be refused.
+    fastMode: false,
     step({ data, errors }) {
       number++;
       if (errors.length > 0) {
@@ -54,5 +62,5 @@ export function readDelimited(bytes: Uint8Array): Sheet {
       appendRow(rows, { number, cells: data });
     },
   });
-  return { rows, delimited: true };
+  return { rows, merges: [], delimited: true };
 }

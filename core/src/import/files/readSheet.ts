@@ -1,8 +1,9 @@
 import { readDelimited } from './delimited';
-import { FileRefused, requireFileSize, type Sheet } from './sheet';
-import { readWorkbook } from './workbook';
+import { damagedFile, FileRefused, requireFileSize, wrongKind, type Sheet } from './sheet';
+import { readWorkbook } from './xlsx/workbook';
 
 const ZIP = [0x50, 0x4b, 0x03, 0x04];
+const PDF = [0x25, 0x50, 0x44, 0x46];
 const OLD_OFFICE = [0xd0, 0xcf, 0x11, 0xe0];
 
 /** Goes by what the file holds, since names often lie. Rejects only with `FileRefused`. */
@@ -18,10 +19,10 @@ export async function readSheet(bytes: Uint8Array, fileName: string): Promise<Sh
   if (/\.numbers$/i.test(fileName)) {
     throw new FileRefused("A .numbers file can't be read. In Numbers, export it to Excel or CSV.");
   }
+  if (startsWith(PDF)) throw wrongKind('a PDF');
   try {
     return isZip ? await readWorkbook(bytes) : readDelimited(bytes);
   } catch (error) {
-    if (error instanceof FileRefused) throw error;
-    throw new FileRefused('The file is damaged. Save it again as CSV (UTF-8) or .xlsx.');
+    throw error instanceof FileRefused ? error : damagedFile();
   }
 }

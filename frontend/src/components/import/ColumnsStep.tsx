@@ -1,6 +1,6 @@
 import {
   assignRole,
-  columnLetters,
+  columnTitle,
   locatesStops,
   readStops,
   ROLE_NAMES,
@@ -35,7 +35,7 @@ export function ColumnsStep({ file, route, mapping, onChange, onBack, onContinue
   const { table } = file;
   const [choosing, setChoosing] = useState<number | null>(null);
   const firstRows = table.rows.slice(0, PREVIEW_ROWS);
-  const titleOf = (column: number) => table.headers[column] || `Column ${columnLetters(column)}`;
+  const titleOf = (column: number) => columnTitle(table, column);
   const ready = locatesStops(mapping);
   return (
     <ImportFrame

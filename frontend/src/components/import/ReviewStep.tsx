@@ -1,42 +1,60 @@
-import { fixRow, NOT_CHECKED, type ReadRow } from '@multistop/core/import';
+import {
+  fixRow,
+  NOT_CHECKED,
+  readCorrected,
+  type Mapping,
+  type ReadRow,
+} from '@multistop/core/import';
 import type { Route } from '@multistop/core/model';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { usePages } from '@/src/hooks/usePages';
 import { showCount } from '@/src/services/device/locale';
+import type { StopListFile } from '@/src/services/files/pickStopList';
 import { useAppDispatch } from '@/src/store/hooks';
 import { noticeShown } from '@/src/store/notice';
 import { PlacePicker } from '../search/PlacePicker';
 import { MoreRow } from '../stops/MoreRow';
 import { Banner, Button, Card, layout, LeaveGuard, ProgressBar, Txt } from '../ui';
+import { CorrectCellsSheet } from './CorrectCellsSheet';
 import { ImportFrame } from './ImportFrame';
 import { RowSummary } from './RowSummary';
 import { useImportRun } from './useImportRun';
 
 interface Props {
   route: Route;
-  fileName: string;
+  jobId: string;
+  file: StopListFile;
+  mapping: Mapping;
   read: ReadRow[];
   onBack: () => void;
 }
 
-export function ReviewStep({ route, fileName, read, onBack }: Props) {
+export function ReviewStep({ route, jobId, file, mapping, read, onBack }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { rows, progress, retry, accept, replaceRow, addStops } = useImportRun(
+  const { rows, progress, refusal, retry, replaceRow, addStops } = useImportRun(
     route.id,
-    fileName,
+    jobId,
+    file.name,
     read,
   );
-  const [skipped, setSkipped] = useState<ReadRow[]>([]);
+  const [skipped, setSkipped] = useState<number[]>([]);
   const [fixing, setFixing] = useState<ReadRow | null>(null);
   const mayLeave = useRef(false);
 
   const failed = rows.filter((row) => row.problem);
   const ready = rows.length - failed.length;
   const unchecked = failed.filter((row) => row.problem === NOT_CHECKED).length;
-  const { shown, remaining, showMore } = usePages(failed.filter((row) => !skipped.includes(row)));
+  const { shown, remaining, showMore } = usePages(
+    failed.filter(({ row }) => !skipped.includes(row)),
+  );
+
+  function finishFixing(row: ReadRow) {
+    setFixing(null);
+    replaceRow(row);
+  }
 
   function add() {
     const added = mayLeave.current ? null : addStops();
@@ -77,7 +95,7 @@ export function ReviewStep({ route, fileName, read, onBack }: Props) {
       {unchecked > 0 && (
         <Banner
           tone="caution"
-          text={`Couldn't check ${showCount(unchecked, 'row')}. Try again when you have signal.`}
+          text={`Couldn't check ${showCount(unchecked, 'row')}. ${refusal ?? 'Try again when you have signal.'}`}
           action={{ title: 'Retry', onPress: retry }}
         />
       )}
@@ -88,31 +106,37 @@ export function ReviewStep({ route, fileName, read, onBack }: Props) {
           <View style={layout.row}>
             <Button
               {...HALF}
-              title={row.badCell ? 'Add as shown' : 'Fix'}
-              aria-label={`${row.badCell ? 'Add as shown' : 'Fix'} row ${row.row}`}
-              onPress={() => (row.badCell ? accept(row) : setFixing(row))}
+              title="Fix"
+              aria-label={`Fix row ${row.row}`}
+              onPress={() => setFixing(row)}
             />
             <Button
               {...HALF}
               tone="quiet"
               title="Skip"
               aria-label={`Skip row ${row.row}`}
-              onPress={() => setSkipped([...skipped, row])}
+              onPress={() => setSkipped([...skipped, row.row])}
             />
           </View>
         </Card>
       ))}
       <MoreRow remaining={remaining} onPress={showMore} />
-      {fixing && (
+      {fixing?.badColumns && (
+        <CorrectCellsSheet
+          table={file.table}
+          failed={fixing}
+          read={(row) => readCorrected(file.table, mapping, route, row)}
+          onCorrected={finishFixing}
+          onClose={() => setFixing(null)}
+        />
+      )}
+      {fixing && !fixing.badColumns && (
         <PlacePicker
           title={`Row ${fixing.row}`}
           initialText={fixing.address}
           near={route.start ?? undefined}
           onClose={() => setFixing(null)}
-          onPick={(place) => {
-            replaceRow(fixRow(fixing, place));
-            setFixing(null);
-          }}
+          onPick={(place) => finishFixing(fixRow(fixing, place))}
         />
       )}
       <LeaveGuard unsaved={ready > 0} mayLeave={mayLeave} />

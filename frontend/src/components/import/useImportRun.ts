@@ -1,26 +1,21 @@
-import {
-  draftsOf,
-  placeRows,
-  tallyOf,
-  withoutBadCell,
-  type FixedRow,
-} from '@multistop/core/import';
+import { draftsOf, placeRows, tallyOf, isWaiting, type FixedRow } from '@multistop/core/import';
 import type { ImportJob } from '@multistop/core/model';
 import { saveImportJob } from '@multistop/core/sync';
 import { useEffect, useRef, useState } from 'react';
+import { toFailure } from '@/src/api/failure';
 import { geocode } from '@/src/api/geocode';
-import { newId } from '@/src/services/device/ids';
 import { useAppDispatch } from '@/src/store/hooks';
 import { addStopsToRoute } from '@/src/store/planRoute';
 import { changeReplica } from '@/src/store/replica';
 
 /** One file, from geocoding to its stops. The route is untouched until `addStops`. */
-export function useImportRun(routeId: string, fileName: string, read: FixedRow[]) {
+export function useImportRun(routeId: string, jobId: string, fileName: string, read: FixedRow[]) {
   const dispatch = useAppDispatch();
-  const [jobId] = useState(newId);
   const [rows, setRows] = useState(read);
   /** Null while nothing is being looked up. */
   const [progress, setProgress] = useState<number | null>(0);
+  /** Why the server last declined, when it wasn't for want of signal. */
+  const [refusal, setRefusal] = useState<string | null>(null);
   const leaving = useRef(new AbortController());
 
   function record(state: ImportJob['state'], tallied: FixedRow[]) {
@@ -37,7 +32,13 @@ export function useImportRun(routeId: string, fileName: string, read: FixedRow[]
   async function lookUp(waiting: FixedRow[]) {
     const { signal } = leaving.current;
     record('geocoding', waiting);
-    setRows(await placeRows(waiting, (batch) => geocode(batch, jobId, signal), setProgress));
+    const ask = (batch: string[]) =>
+      geocode(batch, jobId, signal).catch((error) => {
+        const { status, message } = toFailure(error);
+        setRefusal(status === 0 ? null : message);
+        throw error;
+      });
+    setRows(await placeRows(waiting, ask, setProgress));
     setProgress(null);
   }
 
@@ -57,16 +58,17 @@ export function useImportRun(routeId: string, fileName: string, read: FixedRow[]
   return {
     rows,
     progress,
+    refusal,
     retry() {
       setProgress(0);
       void lookUp(rows);
     },
-    /** Takes a row without the cell that couldn't be understood. */
-    accept(row: FixedRow) {
+    /** A row that still has no point is looked up. */
+    replaceRow(fixed: FixedRow) {
+      if (!isWaiting(fixed)) return setRows(withRow(fixed));
       setProgress(0);
-      void lookUp(withRow(withoutBadCell(row)));
+      void lookUp(withRow(fixed));
     },
-    replaceRow: (fixed: FixedRow) => setRows(withRow(fixed)),
     /** Returns how many were added, or null if the route refused. */
     addStops(): number | null {
       const result = dispatch(addStopsToRoute(routeId, draftsOf(rows)));
