@@ -59,7 +59,7 @@ test('Arrive stays, a double tap counts once, and Failed and Skip advance', asyn
   await driver.tap('Failed');
   await driver.tap('Skip');
   await expect(card(driver)).toContainText(titles[3]);
-  await driver.tap(/Finished \(3\)/);
+  await driver.tap('Show 3 finished stops');
   await expect(driver.byId('finished-row')).toHaveText([/Skipped/, /Failed/, /Done/]);
 });
 

@@ -1,5 +1,5 @@
 import { expectAccessible, snap } from './support/audit';
-import { someHouses, streetOf } from './support/demoTown';
+import { BESIDE_DEPOT, DEPOT, HOUSES } from './support/demoTown';
 import { expect, test } from './support/fixtures';
 import { planDay } from './support/plannedDay';
 import { dragByTouch } from './support/touch';
@@ -8,10 +8,11 @@ test('check 2: each added address takes its place in the order, with an ETA afte
   driver,
   page,
 }) => {
-  const [start, ...addresses] = (await someHouses(driver.backend, 6)).map(streetOf);
-  await driver.newRoute('Morning round', start);
+  const addresses = HOUSES.slice(0, 5);
+  await driver.newRoute('Morning round', DEPOT);
   for (const [index, address] of addresses.entries()) {
     await driver.addStop(address);
+    await expect(driver.byId('added-row')).toContainText(address);
     await expect(driver.rows()).toHaveCount(index + 1);
     await expect(driver.field('Add a stop')).toBeFocused();
     await expect(driver.field('Add a stop')).toHaveValue('');
@@ -96,12 +97,12 @@ test('check 6: in airplane mode a stop is still placed, on estimates that sharpe
 }) => {
   await planDay(driver, 3);
   const [known] = await driver.titles();
-  const [nearStart] = await someHouses(driver.backend, 1);
+
   await context.setOffline(true);
 
-  await driver.addStop(`${nearStart.lat + 0.0002}, ${nearStart.lon}`);
+  await driver.addStop(BESIDE_DEPOT);
   await expect(driver.rows()).toHaveCount(4);
-  await expect(driver.rows().first()).toContainText(nearStart.lon.toFixed(5));
+  await expect(driver.rows().first()).toContainText(BESIDE_DEPOT);
   await expect(driver.rows().last()).toContainText('estimated');
   await snap(page, 'editor-offline');
 

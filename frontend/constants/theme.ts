@@ -49,6 +49,10 @@ export const depth = {
   pin: '0 2px 6px rgba(0,0,0,0.2)',
 } as const;
 
+/** The system font, for the browser's own elements. */
+export const BROWSER_FONT =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif';
+
 export const typeScale = {
   hero: { fontSize: 32, fontWeight: '800' },
   title: { fontSize: 24, fontWeight: '800' },

@@ -2,9 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 const slice = createSlice({
   name: 'notice',
-  initialState: null as { text: string } | null,
+  initialState: null as { text: string; shownAt: number } | null,
   reducers: {
-    noticeShown: (_, { payload }: PayloadAction<string>) => ({ text: payload }),
+    noticeShown: {
+      prepare: (text: string) => ({ payload: { text, shownAt: Date.now() } }),
+      reducer: (_, { payload }: PayloadAction<{ text: string; shownAt: number }>) => payload,
+    },
     noticeExpired: () => null,
   },
 });

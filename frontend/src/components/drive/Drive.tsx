@@ -14,7 +14,7 @@ import { RouteBanners } from '../stops/RouteBanners';
 import { FinishedGroup } from '../stops/FinishedGroup';
 import { MoreRow } from '../stops/MoreRow';
 import { readsTheSame, VisitRow } from '../stops/VisitRow';
-import { Button, Screen, Toast } from '../ui';
+import { Button, NoticeToast, Screen, Toast } from '../ui';
 import { CurrentStopCard } from './CurrentStopCard';
 import { DaySummary } from './DaySummary';
 import { DriveButtons } from './DriveButtons';
@@ -58,6 +58,7 @@ export function Drive({ doc }: { doc: RouteDoc }) {
 
   return (
     <Screen
+      selfManaged
       header={<DriveHeader route={route} table={table} />}
       footer={
         current ? (
@@ -114,19 +115,18 @@ export function Drive({ doc }: { doc: RouteDoc }) {
               )}
               <DriveMap route={route} table={later} onPinPress={openPin} />
             </View>
-            <RouteBanners route={route} table={later} />
+            <RouteBanners route={route} table={later} onShow={open} />
             <FinishedGroup route={route} visits={later.finished} onOpen={open} />
           </>
         }
         ListFooterComponent={<MoreRow remaining={remaining} onPress={showMore} />}
       />
-      {undoable && (
-        <Toast
-          text={undoable.text}
-          action={{ title: 'Undo', onPress: undoable.undo }}
-          style={styles.undo}
-        />
-      )}
+      <View style={styles.notices}>
+        <NoticeToast />
+        {undoable && (
+          <Toast text={undoable.text} action={{ title: 'Undo', onPress: undoable.undo }} />
+        )}
+      </View>
     </Screen>
   );
 }
@@ -146,5 +146,12 @@ const styles = StyleSheet.create({
   // Room to scroll the last row clear of the Undo bar.
   list: { paddingBottom: 2 * space.xxl },
   top: { padding: space.lg, paddingTop: space.md, gap: space.md },
-  undo: { position: 'absolute', left: space.lg, right: space.lg, bottom: space.sm },
+  notices: {
+    position: 'absolute',
+    gap: space.xs,
+    pointerEvents: 'box-none',
+    left: space.lg,
+    right: space.lg,
+    bottom: space.sm,
+  },
 });

@@ -1,7 +1,7 @@
 import type { Route } from '@multistop/core/model';
 import type { Visit } from '@multistop/core/schedule';
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { readsTheSame, VisitRow } from '../stops/VisitRow';
@@ -55,5 +55,11 @@ export const DraggableStop = memo(function DraggableStop({ onOpen, onNudge, ...r
 const NO_PRESS_DELAY = { delayPressIn: 0 };
 
 const styles = StyleSheet.create({
-  handle: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Or a browser would take the drag for a scroll.
+    ...Platform.select<object>({ web: { touchAction: 'none' } }),
+  },
 });

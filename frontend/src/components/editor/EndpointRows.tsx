@@ -60,7 +60,7 @@ export function EndRow({ route, finishAt }: { route: Route; finishAt: number | n
     <ItineraryRow
       marker={<NumberDisc icon="flag" tone="notice" />}
       title={endTitle ?? 'End at the last stop'}
-      detail={end ? 'End' : 'Tap to return to the start, or end elsewhere'}
+      detail={end ? 'End' : 'Tap to choose another end'}
       time={finishAt === null ? '' : showEta(finishAt, route)}
       trailing={<HandleGap />}
       onPress={() => navigation.navigate('RouteSettings', { routeId: route.id })}

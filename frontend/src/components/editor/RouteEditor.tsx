@@ -5,11 +5,12 @@ import { routeStatusLooks } from '@/constants/statusLooks';
 import { useTimetable } from '@/src/hooks/useTimetable';
 import { tick } from '@/src/services/device/haptics';
 import { useAppDispatch } from '@/src/store/hooks';
-import { noticeShown } from '@/src/store/notice';
+
 import { addStopsToRoute } from '@/src/store/planRoute';
-import { splitAddress } from '../stops/splitAddress';
+
 import { BarHeader, NoticeToast, Pill, Screen } from '../ui';
 import { EditorMap } from './EditorMap';
+import { JustAdded } from './JustAdded';
 import { MapSheet } from './MapSheet';
 import { OptimizeToast } from './OptimizeToast';
 import { RouteSummary } from './RouteSummary';
@@ -24,6 +25,8 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
   const { table, territory } = useTimetable(doc);
   const list = useRef<StopListHandle>(null);
   const [selectedId, setSelectedId] = useState<string>();
+  const [addedId, setAddedId] = useState<string>();
+  const added = table.pending.find((visit) => visit.stop.id === addedId);
   const [searches, setSearches] = useState(0);
 
   const add = useCallback(
@@ -31,7 +34,7 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
       const result = dispatch(addStopsToRoute(route.id, [draft]));
       if ('refused' in result) return;
       tick();
-      dispatch(noticeShown(`Added ${splitAddress(draft.address)[0]}`));
+      setAddedId(result.ids[0]);
       setSelectedId(result.ids[0]);
       if (searched) setSearches((count) => count + 1);
     },
@@ -64,6 +67,7 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
         onAdd={add}
         notices={
           <>
+            {added && <JustAdded key={addedId} visit={added} route={route} />}
             <OptimizeToast routeId={route.id} />
             <NoticeToast />
           </>

@@ -44,14 +44,13 @@ export function StopList({ doc, table, selectedId, ref }: Props) {
       list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
     }
   };
-  useImperativeHandle(ref, () => ({
-    scrollToStop(stopId) {
-      const index = table.pending.findIndex((visit) => visit.stop.id === stopId);
-      if (index === -1) return;
-      reveal(index);
-      requestAnimationFrame(() => scrollTo(index));
-    },
-  }));
+  function scrollToStop(stopId: string) {
+    const index = table.pending.findIndex((visit) => visit.stop.id === stopId);
+    if (index === -1) return;
+    reveal(index);
+    requestAnimationFrame(() => scrollTo(index));
+  }
+  useImperativeHandle(ref, () => ({ scrollToStop }));
 
   const open = useCallback(
     (stopId: string) => navigation.navigate('StopDetail', { routeId, stopId }),
@@ -92,7 +91,7 @@ export function StopList({ doc, table, selectedId, ref }: Props) {
         )}
         ListHeaderComponent={
           <>
-            <RouteBanners route={route} table={table} />
+            <RouteBanners route={route} table={table} onShow={scrollToStop} />
             <StartRow route={route} near={table.pending[0]?.stop} />
             <FinishedGroup route={route} visits={table.finished} onOpen={open} />
           </>

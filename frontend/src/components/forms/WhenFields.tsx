@@ -1,16 +1,25 @@
 import { parseClockTime } from '@multistop/core/schedule';
 import { useState } from 'react';
-import { palette, space, TOUCH_TARGET, typeScale } from '@/constants/theme';
+import { BROWSER_FONT, palette, space, TOUCH_TARGET, typeScale } from '@/constants/theme';
 import { showClockTime } from '@/src/services/device/locale';
 import { Field, fieldBox, FieldFrame } from '../ui';
 import type { WhenFieldProps } from './types';
 
 /** Takes a time however it is typed, and shows how it was understood. */
-export function TimeField({ label, value, onChange, error, optional, disabled }: WhenFieldProps) {
+export function TimeField({
+  label,
+  value,
+  onChange,
+  error,
+  optional,
+  disabled,
+  ref,
+}: WhenFieldProps) {
   const [typed, setTyped] = useState<string | null>(null);
   const minutes = parseClockTime(value);
   return (
     <Field
+      ref={ref}
       label={label}
       placeholder={optional ? 'Any time' : undefined}
       value={typed ?? (minutes === null ? value : showClockTime(minutes))}
@@ -26,10 +35,11 @@ export function TimeField({ label, value, onChange, error, optional, disabled }:
   );
 }
 
-export function DateField({ label, value, onChange, error }: WhenFieldProps) {
+export function DateField({ label, value, onChange, error, ref }: WhenFieldProps) {
   return (
     <FieldFrame label={label} error={error}>
       <input
+        ref={ref}
         type="date"
         aria-label={label}
         max="9999-12-31"
@@ -45,7 +55,7 @@ const DATE_INPUT = {
   ...fieldBox,
   ...typeScale.body,
   borderStyle: 'solid',
-  fontFamily: 'system-ui, sans-serif',
+  fontFamily: BROWSER_FONT,
   color: palette.ink,
   minHeight: TOUCH_TARGET,
   padding: `0 ${space.md}px`,

@@ -42,6 +42,7 @@ export function WindowFields({
               rules={{ deps: 'to' }}
               render={({ field, fieldState }) => (
                 <TimeField
+                  ref={field.ref}
                   optional
                   label={label}
                   disabled={disabled}

@@ -6,4 +6,6 @@ export interface WhenFieldProps {
   error?: string;
   optional?: boolean;
   disabled?: boolean;
+  /** Lets a form move to a typed value that is wrong. */
+  ref?: (input: unknown) => void;
 }

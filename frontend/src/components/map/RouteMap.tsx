@@ -41,6 +41,7 @@ export function RouteMap(props: MapProps) {
         zoomControl: false,
         preferCanvas: true,
         trackResize: false,
+        fadeAnimation: false,
         // Its timer outlives a removed map, and then throws.
         zoomAnimation: false,
       })

@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useAppDispatch } from '@/src/store/hooks';
-import { noticeShown } from '@/src/store/notice';
+
 import { saveSettings } from '@/src/store/routeSettings';
 import { PlaceField } from '../forms/PlaceField';
 import { DateField, TimeField } from '../forms/WhenFields';
@@ -33,14 +33,11 @@ export function RouteSettingsForm({ doc }: { doc: RouteDoc }) {
   const near = opened.start ?? Object.values(doc.stops)[0];
 
   const save = () =>
-    handleSubmit(
-      (settings) => {
-        dispatch(saveSettings(opened.id, changesFrom(opened, settings)));
-        mayLeave.current = true;
-        navigation.goBack();
-      },
-      () => dispatch(noticeShown('Check the fields marked in red.')),
-    )();
+    handleSubmit((settings) => {
+      dispatch(saveSettings(opened.id, changesFrom(opened, settings)));
+      mayLeave.current = true;
+      navigation.goBack();
+    })();
 
   const when = (name: 'date' | 'startTime' | 'endTime', label: string) => {
     const WhenField = name === 'date' ? DateField : TimeField;
@@ -48,9 +45,9 @@ export function RouteSettingsForm({ doc }: { doc: RouteDoc }) {
       <Controller
         control={control}
         name={name}
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
+        render={({ field: { value, onChange, ref }, fieldState: { error } }) => (
           <WhenField
-            {...{ label, value, onChange }}
+            {...{ label, value, onChange, ref }}
             error={error?.message}
             optional={name === 'endTime'}
           />

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { palette } from '@/constants/theme';
 import { usePages } from '@/src/hooks/usePages';
+import { showCount } from '@/src/services/device/locale';
 import { Icon, layout, PressRow, Txt } from '../ui';
 import { MoreRow } from './MoreRow';
 import { VisitRow } from './VisitRow';
@@ -23,8 +24,9 @@ export function FinishedGroup({ route, visits, onOpen }: Props) {
   return (
     <>
       <PressRow aria-expanded={open} onPress={() => setOpen(!open)} style={styles.heading}>
-        <Txt kind="name" style={layout.fill}>
-          Finished ({visits.length})
+        <Icon name="checkmark-done" />
+        <Txt kind="label" style={layout.fill}>
+          {open ? 'Hide' : 'Show'} {showCount(visits.length, 'finished stop')}
         </Txt>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} />
       </PressRow>

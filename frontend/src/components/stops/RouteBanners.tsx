@@ -6,12 +6,20 @@ import { showClockTime, showCount, showMinutes } from '@/src/services/device/loc
 import { useAppSelector } from '@/src/store/hooks';
 import { Banner } from '../ui';
 
+interface Props {
+  route: Route;
+  table: Timetable;
+  /** Leads to the first late stop. */
+  onShow: (stopId: string) => void;
+}
+
 /** What is wrong with the plan as a whole. */
-export function RouteBanners({ route, table }: { route: Route; table: Timetable }) {
+export function RouteBanners({ route, table, onShow }: Props) {
   const online = useAppSelector((state) => state.device.online);
-  const lateStops = table.pending.filter((visit) => visit.lateMin > 0).length;
+  const late = table.pending.filter((visit) => visit.lateMin > 0);
+  const [firstLate] = late;
   const texts = [
-    lateStops > 0 && `${showCount(lateStops, 'stop')} will be late.`,
+    late.length > 0 && `${showCount(late.length, 'stop')} will be late.`,
     route.endTime !== null &&
       table.overtimeMin > 0 &&
       `Finishes ${showMinutes(table.overtimeMin)} after the ${showClockTime(route.endTime)} end time.`,
@@ -20,7 +28,11 @@ export function RouteBanners({ route, table }: { route: Route; table: Timetable 
   if (texts.length === 0 || table.pending.length === 0) return null;
   return (
     <View style={styles.banners}>
-      <Banner tone="caution" text={texts.join(' ')} />
+      <Banner
+        tone="caution"
+        text={texts.join(' ')}
+        action={firstLate && { title: 'Show', onPress: () => onShow(firstLate.stop.id) }}
+      />
     </View>
   );
 }

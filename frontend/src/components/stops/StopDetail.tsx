@@ -55,13 +55,11 @@ export function StopDetail({ doc, stop }: { doc: RouteDoc; stop: Stop }) {
 
   /** Every way out saves what was typed first. */
   const saveThen = (then?: RouteEdit) =>
-    form.handleSubmit(
-      (details) =>
-        applyAndLeave((current, ...context) => {
-          const saved = editStop(current, stop.id, stopChanges(opened, details));
-          return then ? then(saved, ...context) : saved;
-        }),
-      () => dispatch(noticeShown('Check the fields marked in red.')),
+    form.handleSubmit((details) =>
+      applyAndLeave((current, ...context) => {
+        const saved = editStop(current, stop.id, stopChanges(opened, details));
+        return then ? then(saved, ...context) : saved;
+      }),
     )();
   const mark = (status: 'done' | 'failed') =>
     saveThen((current, territory, now) => finishStop(current, territory, stop.id, status, now));

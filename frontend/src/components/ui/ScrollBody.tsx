@@ -1,5 +1,12 @@
 import { useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet, TextInput, type ScrollViewProps } from 'react-native';
+import {
+  Keyboard,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  type ScrollViewProps,
+} from 'react-native';
 import { space } from '@/constants/theme';
 
 /** Room for a field's message and the pinned footer between the field and the keyboard. */
@@ -20,12 +27,16 @@ export function ScrollBody({ contentContainerStyle, ...rest }: ScrollViewProps) 
   return (
     <ScrollView
       ref={scroll}
+      style={KEEP_MESSAGES_IN_VIEW}
       keyboardShouldPersistTaps="handled"
       {...rest}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />
   );
 }
+
+// A browser scrolls a focused field into view by itself, but not the message under it.
+const KEEP_MESSAGES_IN_VIEW = Platform.select<object>({ web: { scrollPaddingBlock: 64 } });
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: space.lg, gap: space.md },

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { corner, depth, palette, space, tones, TOUCH_TARGET } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/src/store/hooks';
 import { noticeExpired } from '@/src/store/notice';
@@ -13,14 +13,13 @@ const NOTICE_MS = 4000;
 interface Props {
   text: string;
   action?: Action;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A dark bar that floats over content, so that nothing moves when it comes and goes. */
-export function Toast({ text, action, style }: Props) {
+export function Toast({ text, action }: Props) {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
   return (
-    <View role="status" style={[styles.toast, !action && styles.passive, style]}>
+    <View role="status" style={[styles.toast, !action && styles.passive]}>
       <Txt kind="label" color={palette.onDark} style={styles.text} numberOfLines={3}>
         {text}
       </Txt>
@@ -42,7 +41,8 @@ export function NoticeToast() {
   const focused = useIsFocused();
   useEffect(() => {
     if (!notice || !focused) return;
-    const timer = setTimeout(() => dispatch(noticeExpired()), NOTICE_MS);
+    const left = notice.shownAt + NOTICE_MS - Date.now();
+    const timer = setTimeout(() => dispatch(noticeExpired()), left);
     return () => clearTimeout(timer);
   }, [notice, focused, dispatch]);
   return notice && focused ? <Toast text={notice.text} /> : null;

@@ -1,5 +1,5 @@
 import { circleMarker, divIcon, marker, type Layer, type Map as LeafletMap } from 'leaflet';
-import { depth, palette, tones } from '@/constants/theme';
+import { BROWSER_FONT, depth, palette, tones } from '@/constants/theme';
 import type { MapPin } from '../types';
 import { thinPins } from '../viewport';
 
@@ -11,7 +11,7 @@ function numberedPin(pin: MapPin): Layer {
   const disc = document.createElement('div');
   disc.textContent = pin.label;
   disc.style.cssText = `box-sizing:border-box;height:${size}px;border:2px solid ${palette.card};
-    border-radius:50%;display:grid;place-content:center;font:800 12px system-ui,sans-serif;
+    border-radius:50%;display:grid;place-content:center;font:800 12px ${BROWSER_FONT};
     color:${palette.onDark};background:${color};box-shadow:${depth.pin}`;
   const tail = document.createElement('div');
   tail.style.cssText = `width:0;margin:-1px auto 0;border:5px solid transparent;border-bottom:0;

@@ -1,6 +1,6 @@
 import type { StreetTile } from '@multistop/core/model';
 import { CRS, GridLayer, latLng, type Coords, type DoneCallback } from 'leaflet';
-import { mapColors, palette } from '@/constants/theme';
+import { BROWSER_FONT, mapColors, palette } from '@/constants/theme';
 import { fetchStreetTile } from '@/src/api/geography';
 
 const TILE = 256;
@@ -47,7 +47,7 @@ function strokeAll(pen: CanvasRenderingContext2D, paths: Path[], color: string, 
 
 /** Writes each name once, along a straight piece of its street that lies inside the tile. */
 function writeNames(pen: CanvasRenderingContext2D, lines: (Line & { path: Path })[]) {
-  pen.font = '600 11px system-ui, sans-serif';
+  pen.font = `500 12px ${BROWSER_FONT}`;
   pen.textAlign = 'center';
   pen.textBaseline = 'middle';
   pen.fillStyle = palette.supporting;
