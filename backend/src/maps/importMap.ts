@@ -20,7 +20,7 @@ import { writePbf } from './osm/writePbf';
 const ABANDONED_AFTER_MS = 24 * 3600_000;
 
 interface MapHome {
-  /** Without it, each backend stores the addresses itself when it notices the new map. */
+  /** Without it, a backend stores the addresses and clears old maps when it notices this one. */
   db?: Database;
   dataDir: string;
   onProgress?: (line: string) => void;
@@ -49,7 +49,7 @@ async function removeMap({ db, dataDir }: MapHome, name: string) {
 }
 
 /** Keeps the map before this one too, since running backends take a moment to leave it. */
-async function removeOldMaps(home: MapHome) {
+export async function removeOldMaps(home: MapHome) {
   for (const name of (await finishedMaps(home.dataDir)).slice(0, -2)) await removeMap(home, name);
   for (const name of await readdir(mapsDir(home.dataDir))) {
     if (!name.endsWith(UNFINISHED)) continue;
@@ -90,7 +90,7 @@ async function addMap(
     await removeMap(home, id + UNFINISHED);
     throw error;
   }
-  await removeOldMaps(home);
+  if (db) await removeOldMaps(home);
   return manifest;
 }
 

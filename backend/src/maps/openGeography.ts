@@ -6,6 +6,7 @@ import { HttpError } from '../http/httpError';
 import { RoadRouter } from '../matrix/roadRouter';
 import { openAddressSearch, storeAddresses } from '../places/addressStore';
 import { geographyOver, type Geography } from './geography';
+import { removeOldMaps } from './importMap';
 import { filesOf, finishedMaps, ifMissing, mapsDir, readManifest } from './mapFolders';
 import { readTile } from './streetTiles';
 
@@ -22,7 +23,7 @@ async function openMap({ db, dataDir }: Options, id: string): Promise<Omit<Geogr
   const { region, demo, style, hasRoadGraph } = await readManifest(folder);
   await storeAddresses(db, id, files.addresses);
   const addresses = await openAddressSearch(db, id, style);
-  const router = hasRoadGraph ? await RoadRouter.open(files.roadGraph) : undefined;
+  const router = hasRoadGraph ? await RoadRouter.open(files.roadGraph, region.bounds) : undefined;
   return {
     search: (query, near) => addresses.search(query, near),
     geocode: (rows) => addresses.geocode(rows),
@@ -43,17 +44,19 @@ export async function openGeography(options: Options): Promise<Geography> {
   let id = await newestId();
   if (!id) throw new OperatorError(`There is no map in ${dataDir}. Import one first.`);
   let map = await openMap(options, id);
+  await removeOldMaps(options);
 
   async function moveToNewest() {
     const newest = await newestId();
     if (!newest || newest === id) return;
     map = await openMap(options, newest);
     id = newest;
+    await removeOldMaps(options);
   }
   let moving: Promise<void> | undefined;
   const watch = setInterval(() => {
     moving ??= moveToNewest()
-      .catch((error: Error) => console.error(`Still serving the old map: ${error.message}`))
+      .catch((error: Error) => console.error(`Couldn't finish changing maps: ${error.message}`))
       .finally(() => (moving = undefined));
   }, watchMs).unref();
 

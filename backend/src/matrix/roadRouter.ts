@@ -1,4 +1,4 @@
-import type { Leg, MatrixReply, MatrixRequest, Point } from '@multistop/core/model';
+import type { Bounds, Leg, MatrixReply, MatrixRequest, Point } from '@multistop/core/model';
 import type { Actor } from '@valhallajs/valhallajs';
 import { LRUCache } from 'lru-cache';
 import { FairQueue } from './fairQueue';
@@ -23,7 +23,9 @@ const POINTS_PER_SCREENING = 100;
 const everyActor: Actor[] = [];
 
 const keyOf = ({ lat, lon }: Point) => `${lat},${lon}`;
-const atTheKerb = ({ lat, lon }: Point) => ({ lat, lon, preferred_side: 'same' });
+/** A coarse first check, since Valhalla throws on points such as the poles. */
+const isWithin = ({ south, west, north, east }: Bounds, { lat, lon }: Point) =>
+  Math.max(south - lat, lat - north, west - lon, lon - east) < 1;
 const chunks = <T>(items: T[], size: number) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
     items.slice(i * size, (i + 1) * size),
@@ -31,34 +33,39 @@ const chunks = <T>(items: T[], size: number) =>
 const uniquePoints = (points: Point[]) => [...new Map(points.map((p) => [keyOf(p), p])).values()];
 
 type Table = (number | null)[][];
+type Stopping = Point & { preferred_side: 'same' | 'either' };
+type InTurn = <T>(task: () => Promise<T>) => Promise<T>;
 
 /** Driving legs on one road graph. */
 export class RoadRouter {
-  private readonly nearRoad = new LRUCache<string, boolean>({ max: 50_000 });
+  private readonly screened = new LRUCache<string, Stopping | false>({ max: 50_000 });
 
   private constructor(
     private readonly outward: Actor,
     private readonly bothWays: Actor,
+    private readonly bounds: Bounds,
   ) {
     everyActor.push(outward, bothWays);
   }
 
-  static async open(dir: string): Promise<RoadRouter> {
+  static async open(dir: string, bounds: Bounds): Promise<RoadRouter> {
     const { Actor } = await import('@valhallajs/valhallajs');
     return new RoadRouter(
       new Actor(valhallaConfig(dir, 'timedistancematrix')),
       new Actor(valhallaConfig(dir, 'costmatrix')),
+      bounds,
     );
   }
 
   async matrix({ sources, targets }: MatrixRequest, caller: Caller): Promise<MatrixReply['legs']> {
-    const inTurn = <T>(task: () => Promise<T>) =>
+    const inTurn: InTurn = (task) =>
       queue.run(caller.account, () => {
         caller.signal?.throwIfAborted();
         return task();
       });
     const usable = await this.screen(uniquePoints([...sources, ...targets]), inTurn);
-    const usableOf = (points: Point[]) => uniquePoints(points).filter((p) => usable.has(keyOf(p)));
+    const usableOf = (points: Point[]) =>
+      uniquePoints(points).flatMap((p) => usable.get(keyOf(p)) ?? []);
     const [from, to] = [usableOf(sources), usableOf(targets)];
 
     const legs = new Map(from.map((point) => [keyOf(point), new Map<string, Leg>()]));
@@ -79,30 +86,44 @@ export class RoadRouter {
     });
   }
 
-  /** The keys of the points near a road. One point that isn't would fail a whole matrix. */
-  private async screen(points: Point[], inTurn: <T>(task: () => Promise<T>) => Promise<T>) {
-    const usable = new Set(points.map(keyOf).filter((key) => this.nearRoad.get(key)));
-    const unknown = points.filter((point) => !this.nearRoad.has(keyOf(point)));
+  /** How to stop at each point that is near a road. One that isn't would fail a whole matrix. */
+  private async screen(points: Point[], inTurn: InTurn): Promise<Map<string, Stopping>> {
+    const stoppings = new Map<string, Stopping>();
+    const unknown = points.filter((point) => {
+      const known = this.screened.get(keyOf(point));
+      if (known) stoppings.set(keyOf(point), known);
+      return known === undefined && isWithin(this.bounds, point);
+    });
     const screenings = chunks(unknown, POINTS_PER_SCREENING).map(async (batch) => {
-      const request = { costing: 'auto', locations: batch.map(atTheKerb) };
-      const found = await inTurn(() => this.outward.locate(request));
-      batch.map(keyOf).forEach((key, i) => {
-        const isNear = found[i].edges?.length > 0;
-        this.nearRoad.set(key, isNear);
-        if (isNear) usable.add(key);
-      });
+      // The left of a one-way street has no kerb-side approach, so it is reached from the other.
+      for (const side of ['same', 'either'] as const) {
+        const locations = batch
+          .filter((point) => !stoppings.has(keyOf(point)))
+          .map(({ lat, lon }) => ({ lat, lon, preferred_side: side }));
+        if (locations.length === 0) break;
+        const found = await inTurn(() => this.outward.locate({ costing: 'auto', locations }));
+        locations.forEach((location, i) => {
+          if (found[i].edges?.length > 0) stoppings.set(keyOf(location), location);
+        });
+      }
+      for (const key of batch.map(keyOf)) this.screened.set(key, stoppings.get(key) ?? false);
     });
     await Promise.all(screenings);
-    return usable;
+    return stoppings;
   }
 }
 
-async function fill(legs: Map<string, Map<string, Leg>>, actor: Actor, from: Point[], to: Point[]) {
+async function fill(
+  legs: Map<string, Map<string, Leg>>,
+  actor: Actor,
+  from: Stopping[],
+  to: Stopping[],
+) {
   const reply = await actor.matrix({
     costing: 'auto',
     verbose: false,
-    sources: from.map(atTheKerb),
-    targets: to.map(atTheKerb),
+    sources: from,
+    targets: to,
   });
   const { durations, distances }: { durations: Table; distances: Table } = reply.sources_to_targets;
   const targetKeys = to.map(keyOf);

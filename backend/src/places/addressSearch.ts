@@ -39,7 +39,7 @@ interface Match {
 
 /** Nearness settles ties, and never outweighs a better reading. */
 const remoteness = (point: Point, near?: Point) =>
-  near ? (0.9 * COST.variant) / (1 + 5000 / metersBetween(point, near)) : 0;
+  near ? (COST.variant / 13) * Math.log1p(metersBetween(point, near) / 100) : 0;
 
 const byCost = (a: { cost: number }, b: { cost: number }) => a.cost - b.cost;
 

@@ -1,7 +1,7 @@
 /** What each liberty taken in reading an address costs. The cheapest reading wins. */
 export const COST = {
   /** "St" for "Street", or "ue" for "ü": enough to order two results, not to choose between them. */
-  spelling: 0.01,
+  spelling: 0.0001,
   /** Words in another order, one number of a shared building, or a district's name. */
   variant: 0.25,
   /** The name without its "Street" or "West". */
