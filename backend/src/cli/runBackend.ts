@@ -50,7 +50,7 @@ export async function listen(app: FastifyInstance, settings: Settings): Promise<
     const cause = error.code === 'EADDRINUSE' ? 'another program has that port' : error.message;
     throw new OperatorError(`Can't listen on ${HOST}:${PORT}: ${cause}. Set PORT or HOST.`);
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop(app));
+  stopWhenAsked(app);
 
   const { address, family, port } = app.server.address() as AddressInfo;
   console.log(
@@ -58,6 +58,14 @@ export async function listen(app: FastifyInstance, settings: Settings): Promise<
   );
   if (!settings.SMTP_URL) console.log('Sign-in codes will appear here.');
   return port;
+}
+
+function stopWhenAsked(app: FastifyInstance): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => stop(app));
+  // npm hands a signal only to the shell that it started, and Debian's dies without passing it on.
+  if (!process.env.npm_lifecycle_event) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && stop(app), 100);
 }
 
 const SHUTDOWN_GRACE_MS = 10_000;
