@@ -52,3 +52,20 @@ export async function becomePro(driver: Driver) {
   await driver.tap('Done');
   await driver.openTab('Routes');
 }
+
+/** Doubles every font size, as a phone's largest text setting does, now and for text drawn later. */
+export const enlargeText = ({ page }: Driver) =>
+  page.evaluate(() => {
+    const doubled = new WeakSet<Element>();
+    const enlarge = () => {
+      for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
+        const { fontSize, fontFamily } = getComputedStyle(text);
+        if (doubled.has(text) || /ionicons/i.test(fontFamily)) continue;
+        if (text.closest('[aria-hidden=true],[role=tablist]')) continue;
+        doubled.add(text);
+        text.style.fontSize = `${2 * parseFloat(fontSize)}px`;
+      }
+    };
+    new MutationObserver(enlarge).observe(document.body, { childList: true, subtree: true });
+    enlarge();
+  });
