@@ -1,13 +1,7 @@
 import { resolve } from 'node:path';
 import { readSettings } from '../config/settings';
-import { DatabaseInUse, openEmbeddedDatabase } from '../db/embedded';
 import { openPostgres } from '../db/postgres';
 import { importMap } from '../maps';
-
-/** A running local backend holds its database, and stores the new map's addresses itself. */
-const unlessInUse = (error: unknown): undefined => {
-  if (!(error instanceof DatabaseInUse)) throw error;
-};
 
 export async function importMapCommand(fileOrUrl: string, driveOn?: 'left' | 'right') {
   const { DATA_DIR: dataDir, DATABASE_URL } = readSettings('local');
@@ -15,9 +9,8 @@ export async function importMapCommand(fileOrUrl: string, driveOn?: 'left' | 'ri
   const typedIn = process.env.npm_lifecycle_event === 'map:import' ? process.env.INIT_CWD : '';
   const source = /^https?:\/\//.test(fileOrUrl) ? fileOrUrl : resolve(typedIn ?? '', fileOrUrl);
 
-  const connection = DATABASE_URL
-    ? await openPostgres(DATABASE_URL)
-    : await openEmbeddedDatabase(dataDir).catch(unlessInUse);
+  // A local backend may be holding its embedded database, so it stores the addresses itself.
+  const connection = DATABASE_URL ? await openPostgres(DATABASE_URL) : undefined;
   try {
     await importMap({ db: connection?.db, dataDir, source, driveOn, onProgress: console.log });
   } finally {
