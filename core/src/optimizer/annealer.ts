@@ -1,0 +1,122 @@
+import type { Budget } from './budget';
+import { descend } from './descend';
+import { kick } from './kicks';
+import type { Random } from './random';
+import type { Solution } from './solution';
+import type { Work } from './work';
+import type { Workspace } from './workspace';
+
+/** The rest of the time is kept for tidying. */
+const SEARCH_SHARE = 0.97;
+/** A small route needs about this many kicks for each pair of stops, and then finishes early. */
+const KICKS_PER_PAIR = 2;
+/** The share of those kicks that may pass without a gain before such a search ends. */
+const PATIENCE = 0.5;
+
+/** In mean legs. Without windows a tour needs less heat, and a long one has no time to cool. */
+const HEAT = { timed: 2, untimed: 1, cooling: 0.1, stopsAtFullHeat: 100 };
+
+/** The warp rate is steered so that a share of the tours tried meets every window. */
+const STEERING = {
+  period: 10,
+  onTimeShare: 0.3,
+  up: 1.2,
+  urgentUp: 1.7,
+  down: 0.85,
+  least: 0.02,
+  most: 1000,
+};
+
+/** Iterated local search: kick, descend, and keep the result by the rule of simulated annealing. */
+export class Annealer {
+  /** The best solution so far that needs no warp. */
+  best: Solution | undefined;
+  private readonly plannedKicks: number;
+  private kicks = 0;
+  private kicksAtBest = 0;
+
+  constructor(
+    readonly workspace: Workspace,
+    readonly budget: Budget,
+    private readonly random: Random,
+    private readonly onBest: (best: Solution) => void,
+  ) {
+    this.plannedKicks = Math.max(KICKS_PER_PAIR * (workspace.problem.size - 2) ** 2, 200);
+  }
+
+  /** From 0 to 1, by time or by kicks, whichever runs out first. */
+  progress(): number {
+    const planned = Math.max(this.plannedKicks, this.kicksAtBest + PATIENCE * this.plannedKicks);
+    return Math.max(this.budget.used() / SEARCH_SHARE, this.kicks / planned);
+  }
+
+  /** Improves `current` in place until the progress reaches `until`. */
+  *anneal(current: Solution, until: number): Work {
+    const { workspace, random } = this;
+    workspace.copyFrom(current);
+    let onTime = 0;
+    for (let count = 1; this.progress() < until; count++) {
+      this.kicks++;
+      kick(workspace, random);
+      while (descend(workspace)) yield;
+      this.record();
+      const allowance = -this.temperature() * Math.log(random());
+      if (workspace.score() <= current.score() + allowance) current.copyFrom(workspace);
+      else workspace.copyFrom(current);
+
+      if (current.timetable.warp === 0) onTime++;
+      if (count % STEERING.period === 0 && this.steerWarpRate(onTime / STEERING.period)) {
+        yield* this.settle();
+        current.copyFrom(workspace);
+      }
+      if (count % STEERING.period === 0) onTime = 0;
+      yield;
+    }
+  }
+
+  /** Descends until no queued node gains. */
+  *settle(): Work {
+    while (descend(this.workspace)) yield;
+    this.record();
+  }
+
+  /** Gives up the windows that the workspace misses, and goes on from it as the best. */
+  *concedeLateStops(): Work {
+    const { workspace } = this;
+    workspace.concede(workspace.timetable.missedPositions().map((at) => workspace.tour.nodes[at]!));
+    workspace.setWarpRate(Infinity);
+    this.best?.copyFrom(workspace);
+    yield* this.settle();
+  }
+
+  private record(): void {
+    const { workspace } = this;
+    if (workspace.timetable.warp > 0 || (this.best && this.best.score() <= workspace.score()))
+      return;
+    if (this.best) this.best.copyFrom(workspace);
+    else this.best = workspace.snapshot();
+    this.kicksAtBest = this.kicks;
+    this.onBest(this.best);
+  }
+
+  private temperature(): number {
+    const { tour, timetable } = this.workspace;
+    const timed = timetable.timedCount > 0;
+    const heat =
+      (timed ? HEAT.timed : HEAT.untimed) * Math.min(1, HEAT.stopsAtFullHeat / tour.last);
+    return (tour.driving / tour.last) * heat * HEAT.cooling ** this.progress();
+  }
+
+  /** Returns whether there is a rate to steer. */
+  private steerWarpRate(onTimeShare: number): boolean {
+    const { workspace } = this;
+    const { timedCount, warpRate } = workspace.timetable;
+    if (timedCount === 0 || warpRate === Infinity) return false;
+    const { up, urgentUp, down, least, most } = STEERING;
+    // Until some tour has met every window, finding one is urgent.
+    const factor = onTimeShare > STEERING.onTimeShare ? down : this.best ? up : urgentUp;
+    workspace.setWarpRate(Math.min(Math.max(warpRate * factor, least), most));
+    if (workspace.timetable.warp > 0) workspace.queueMissed();
+    return true;
+  }
+}

@@ -1,0 +1,29 @@
+import { deferStop } from './moves/deferStop';
+import { flipSegment } from './moves/flipSegment';
+import { rescheduleStop } from './moves/rescheduleStop';
+import { reverseSegment } from './moves/reverseSegment';
+import { swapSegments } from './moves/swapSegments';
+import type { Workspace } from './workspace';
+
+const NODES_PER_STEP = 6;
+
+/** Improves the tour around a few queued nodes. Returns whether more are waiting. */
+export function descend(workspace: Workspace): boolean {
+  const { queue } = workspace;
+  for (let count = 0; count < NODES_PER_STEP && queue.length > 0; count++) {
+    improveAt(workspace, queue.take());
+  }
+  return queue.length > 0;
+}
+
+/** Makes the first move that gains. A move queues the nodes whose legs it changed. */
+function improveAt(workspace: Workspace, node: number): boolean {
+  const { tour, timetable } = workspace;
+  return (
+    swapSegments(workspace, node) ||
+    reverseSegment(workspace, node) ||
+    // Among one-way streets flips seldom gain, and the time is better spent on more kicks.
+    (tour.symmetric && flipSegment(workspace, node)) ||
+    (timetable.penalty > 0 && (rescheduleStop(workspace, node) || deferStop(workspace, node)))
+  );
+}

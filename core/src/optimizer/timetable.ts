@@ -1,0 +1,237 @@
+import { LATENESS_WEIGHT } from './cost';
+import type { Move } from './move';
+import type { Problem } from './problem';
+import type { Tour } from './tour';
+
+/** Outweighs any driving or lateness that giving up a window could save. */
+export const LATE_STOP_PENALTY = 2 ** 28;
+/** Just under a second of driving, so that of two equally long days the shorter drive wins. */
+const WAIT_WEIGHT = 1 - 2 ** -10;
+
+/**
+ * Prices what the windows add to a tour's driving. A missed window is repaired by a "time warp"
+ * back to its end, charged at `warpRate` a second (Nagata et al.), so one delay is counted once and
+ * not at every later stop. At an infinite rate there are no warps, and the cost is the true one.
+ *
+ * Only stops with a window, the "timed" ones, are visited: the time between two of them is read
+ * from running sums.
+ */
+export class Timetable {
+  warpRate = 1;
+  /** Waiting, warps and late stops of the whole tour. */
+  penalty = 0;
+  /** Seconds warped in the whole tour. At 0 the penalty is the true one. */
+  warp = 0;
+  readonly timedCount: number;
+
+  /** By position: driving and jobs before arriving, and how many timed stops come earlier. */
+  private readonly elapsed: Float64Array;
+  private readonly timedBefore: Int32Array;
+  /** By timed stop, in tour order. */
+  private readonly timedAt: Int32Array;
+  private readonly opens: Float64Array;
+  private readonly closes: Float64Array;
+  private readonly arrivals: Float64Array;
+  /** Sums over the timed stops before each one. The delay is waiting less warps. */
+  private readonly delays: Float64Array;
+  private readonly penalties: Float64Array;
+  private readonly warps: Float64Array;
+  /** All of the arrays above, for copying. */
+  private readonly state: Uint8Array;
+
+  private readonly isTimed: Uint8Array;
+  /** The walk that prices a move: the node it is leaving, when, and the penalty so far. */
+  private from = 0;
+  private time = 0;
+  private sum = 0;
+
+  constructor(
+    private readonly problem: Problem,
+    private readonly tour: Tour,
+    /** Marks the nodes whose windows are given up, so that only their lateness counts. */
+    private readonly conceded: Uint8Array,
+  ) {
+    const { size, earliest, latest } = problem;
+    this.isTimed = new Uint8Array(size);
+    let count = 0;
+    for (let node = 1; node < size; node++) {
+      if (earliest[node]! > 0 || latest[node]! < Infinity) count += this.isTimed[node] = 1;
+    }
+    this.timedCount = count;
+    const buffer = new ArrayBuffer(8 * (6 * (count + 1) + size) + 4 * (size + 1 + count));
+    const column = (index: number) => new Float64Array(buffer, 8 * index * (count + 1), count + 1);
+    this.opens = column(0);
+    this.closes = column(1);
+    this.arrivals = column(2);
+    this.delays = column(3);
+    this.penalties = column(4);
+    this.warps = column(5);
+    this.elapsed = new Float64Array(buffer, 48 * (count + 1), size);
+    this.timedBefore = new Int32Array(buffer, 48 * (count + 1) + 8 * size, size + 1);
+    this.timedAt = new Int32Array(buffer, 48 * (count + 1) + 12 * size + 4, count);
+    this.state = new Uint8Array(buffer);
+  }
+
+  copyFrom(other: Timetable): void {
+    if (this.timedCount > 0) this.state.set(other.state);
+    this.warpRate = other.warpRate;
+    this.penalty = other.penalty;
+    this.warp = other.warp;
+  }
+
+  /** Retimes the tour, whose order is as it was up to position `kept` and from `resumed` on. */
+  update(kept: number, resumed: number): void {
+    if (this.timedCount === 0) return;
+    const { elapsed, timedBefore, timedAt, opens, closes, arrivals, isTimed } = this;
+    const { nodes, legs, last } = this.tour;
+    const { service, earliest, latest } = this.problem;
+    const firstChanged = timedBefore[kept + 1]!;
+    let rank = firstChanged;
+    let time = elapsed[kept]!;
+    let node = nodes[kept]!;
+    const before = elapsed[resumed]!;
+    for (let position = kept + 1; position <= resumed; position++) {
+      elapsed[position] = time += service[node]! + legs[position - 1]!;
+      node = nodes[position]!;
+      if (isTimed[node] === 1) {
+        timedAt[rank] = position;
+        arrivals[rank] = time;
+        opens[rank] = earliest[node]!;
+        closes[rank++] = latest[node]!;
+      }
+      timedBefore[position + 1] = rank;
+    }
+    const shift = time - before;
+    for (let position = resumed + 1; position <= last; position++) elapsed[position]! += shift;
+    for (const { timedCount } = this; rank < timedCount; rank++) arrivals[rank]! += shift;
+    this.updatePenalties(firstChanged);
+  }
+
+  private updatePenalties(first: number): void {
+    const { opens, closes, arrivals, delays, penalties, warps, timedCount } = this;
+    let delay = delays[first]!;
+    let warp = warps[first]!;
+    this.sum = penalties[first]!;
+    for (let rank = first; rank < timedCount; rank++) {
+      const arrival = arrivals[rank]! + delay;
+      if (arrival < opens[rank]! || arrival > closes[rank]!) {
+        const shift = this.charge(rank, arrival);
+        delay += shift;
+        if (shift < 0) warp -= shift;
+      }
+      delays[rank + 1] = delay;
+      warps[rank + 1] = warp;
+      penalties[rank + 1] = this.sum;
+    }
+    this.penalty = this.sum;
+    this.warp = warp;
+  }
+
+  /** The positions of the stops that are warped or late. */
+  missedPositions(): number[] {
+    const { arrivals, delays, opens, closes, timedAt, timedCount } = this;
+    const missed: number[] = [];
+    for (let rank = 0; rank < timedCount; rank++) {
+      const end = closes[rank]!;
+      if (arrivals[rank]! + delays[rank]! > end || opens[rank]! > end) missed.push(timedAt[rank]!);
+    }
+    return missed;
+  }
+
+  /** The arrival at a position, before any waiting or warp there. */
+  arrivalAt(position: number): number {
+    return this.elapsed[position]! + this.delays[this.timedBefore[position]!]!;
+  }
+
+  /** The last position that the driver reaches by `time`. */
+  positionAt(time: number): number {
+    let low = 0;
+    for (let high = this.tour.last; low < high;) {
+      const middle = (low + high + 1) >> 1;
+      if (this.arrivalAt(middle) <= time) low = middle;
+      else high = middle - 1;
+    }
+    return low;
+  }
+
+  /** The penalty after `move`, or any value of at least `limit` once that much is certain. */
+  penaltyAfter({ i, j, k, swap, flipFirst, flipSecond }: Move, limit: number): number {
+    if (this.timedCount === 0) return 0;
+    const rank = this.timedBefore[i + 1]!;
+    this.from = this.tour.nodes[i]!;
+    this.time = this.elapsed[i]! + this.delays[rank]!;
+    this.sum = this.penalties[rank]!;
+    if (!swap) this.walk(i + 1, j, flipFirst, limit);
+    if (j < k) this.walk(j + 1, k, flipSecond, limit);
+    if (swap) this.walk(i + 1, j, flipFirst, limit);
+    this.walk(k + 1, this.tour.last, false, limit);
+    return this.sum;
+  }
+
+  private walk(from: number, to: number, backwards: boolean, limit: number): void {
+    if (this.sum >= limit) return;
+    if (backwards) this.walkBackwards(from, to, limit);
+    else this.walkForwards(from, to, limit);
+  }
+
+  private walkForwards(from: number, to: number, limit: number): void {
+    const { elapsed, timedBefore, arrivals, opens, closes, delays, penalties } = this;
+    const { nodes } = this.tour;
+    let delay = this.arriveAt(nodes[from]!) - elapsed[from]!;
+    const end = timedBefore[to + 1]!;
+    for (let rank = timedBefore[from]!; rank < end; rank++) {
+      const arrival = arrivals[rank]! + delay;
+      if (arrival >= opens[rank]! && arrival <= closes[rank]!) continue;
+      delay += this.charge(rank, arrival);
+      if (this.sum >= limit) return;
+      if (delay === delays[rank + 1]) {
+        // Back on the old schedule, so the rest of this stretch is as it was.
+        this.sum += penalties[end]! - penalties[rank + 1]!;
+        delay = delays[end]!;
+        break;
+      }
+    }
+    this.from = nodes[to]!;
+    this.time = elapsed[to]! + delay;
+  }
+
+  private walkBackwards(from: number, to: number, limit: number): void {
+    const { timedBefore, timedAt, opens, closes } = this;
+    let entry = this.arriveAt(this.tour.nodes[to]!);
+    for (let rank = timedBefore[to + 1]! - 1; rank >= timedBefore[from]!; rank--) {
+      const arrival = entry + this.timeBackwards(timedAt[rank]!, to);
+      if (arrival >= opens[rank]! && arrival <= closes[rank]!) continue;
+      entry += this.charge(rank, arrival);
+      if (this.sum >= limit) return;
+    }
+    this.from = this.tour.nodes[from]!;
+    this.time = entry + this.timeBackwards(from, to);
+  }
+
+  /** From arriving at position `to` until arriving at the earlier position `from`. */
+  private timeBackwards(from: number, to: number): number {
+    const { elapsed, tour } = this;
+    const { service } = this.problem;
+    const jobs = service[tour.nodes[to]!]! - service[tour.nodes[from]!]!;
+    return elapsed[to]! - elapsed[from]! + jobs + tour.reversalCost(from, to);
+  }
+
+  private arriveAt(node: number): number {
+    return this.time + this.problem.service[this.from]! + this.problem.travel(this.from, node);
+  }
+
+  /** Charges for an arrival outside its window, and returns how far the clock moves. */
+  private charge(rank: number, arrival: number): number {
+    const wait = arrival < this.opens[rank]! ? this.opens[rank]! - arrival : 0;
+    this.sum += WAIT_WEIGHT * wait;
+    const lateness = arrival + wait - this.closes[rank]!;
+    if (lateness <= 0) return wait;
+    const conceded = this.conceded[this.tour.nodes[this.timedAt[rank]!]!] === 1;
+    if (!conceded && this.warpRate < Infinity) {
+      this.sum += this.warpRate * lateness;
+      return -lateness;
+    }
+    this.sum += (conceded ? 0 : LATE_STOP_PENALTY) + LATENESS_WEIGHT * lateness;
+    return wait;
+  }
+}
