@@ -47,7 +47,7 @@ function readTimeCell({ number, format }: NumberCell): CellTime {
 
 function readClock(text: string): CellTime {
   // 0.30 is 00:30 or 07:12, and 9.5 is 9:30 or 9:50; 0.25 and 0.50 are round parts of a day.
-  const isFraction = /^(0|\d{5})?[.,]\d+$|^\d[.,]\d+e-\d+$/.test(text);
+  const isFraction = /^(0|\d{5})?[.,]\d+$|^\d([.,]\d+)?e-\d+$/.test(text);
   const isAmbiguous = isFraction
     ? /^0[.,][0-5]\d$/.test(text) && !Number.isInteger(decimal(text) * 4)
     : /^\d\d?[.,][1-9]$/.test(text);

@@ -1,0 +1,71 @@
+import JSZip from 'jszip';
+import { describe, expect, it } from 'vitest';
+import { workbookOf } from '../../../testing/sampleFiles';
+import { tableOf } from '../columns/table';
+import { readSheet } from './readSheet';
+import { NO_RESULT } from './sheet';
+
+const open = async (file, name = 'stops') =>
+  tableOf(await readSheet(Buffer.from(await file), name));
+const zipped = (zip) => zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
+
+async function withSheet(rows, after = '') {
+  const zip = await JSZip.loadAsync(await workbookOf([]));
+  const xml = `<worksheet><sheetData>${rows}</sheetData>${after}</worksheet>`;
+  return zipped(zip.file('xl/worksheets/sheet2.xml', xml));
+}
+const text = (value) => `<c t="inlineStr"><is><t>${value}</t></is></c>`;
+
+describe('workbooks', () => {
+  it('reads the first visible sheet, with its row numbers', async () => {
+    const { rows } = await open(workbookOf([['Address'], [], ['12 Elm St']]));
+    expect(rows).toEqual([{ number: 3, cells: ['12 Elm St'] }]);
+  });
+
+  it.each([
+    [text('A &amp; B &#128512;_x000D_'), 'A & B 😀\r'],
+    ['<c t="inlineStr"><is><r><t>東</t></r><r><t>京</t></r><rPh><t>x</t></rPh></is></c>', '東京'],
+    ['<c><f>A1</f></c>', NO_RESULT],
+    ['<c t="str"><f>""</f><v></v></c>', undefined],
+  ])('reads the cell %s', async (cell, expected) => {
+    const { rows } = await open(withSheet(`<row>${text('12 Elm St')}${cell}</row>`));
+    expect(rows[0].cells[1]).toBe(expected);
+  });
+
+  it('gives a merged cell to each of its rows', async () => {
+    const rows = [text('1 Elm St') + text('9-11'), text('2 Elm St'), text('3 Elm St')];
+    const xml = rows.map((cells) => `<row>${cells}</row>`).join('');
+    const table = await open(withSheet(xml, '<mergeCells><mergeCell ref="B1:B2"/></mergeCells>'));
+    expect(table.rows.map(({ cells }) => cells[1])).toEqual(['9-11', '9-11', undefined]);
+  });
+});
+
+describe('text', () => {
+  it.each(['utf8', 'latin1'])('decodes %s whose first accent comes late', async (encoding) => {
+    const list = `Address\n${'12 Elm Street\n'.repeat(1500)}4 Mühle Road`;
+    expect((await open(Buffer.from(list, encoding))).rows.at(-1).cells).toEqual(['4 Mühle Road']);
+  });
+
+  it("numbers rows as a spreadsheet does, after sep= and a cell's line break", async () => {
+    const { rows } = await open('sep=;\nAddress;Notes\n1 Elm St;"a\nb"\n\n2 Elm St;');
+    expect(rows.map(({ number }) => number)).toEqual([2, 4]);
+  });
+
+  it('takes 2,000 rows under a header', async () =>
+    expect((await open(`Address\n${'1 Elm St\n'.repeat(2000)}`)).rows).toHaveLength(2000));
+});
+
+it.each([
+  ['2,000 rows', () => open(`Address\n${'1 Elm St\n'.repeat(2001)}`)],
+  ['5 MB', () => open(' '.repeat(5 * 1024 * 1024 + 1))],
+  ['20 MB', () => open(withSheet(' '.repeat(21 * 1024 * 1024)))],
+  ['256 columns', () => open(withSheet('<row><c r="XFD1"><v>1</v></c></row>'))],
+  ['.xls', () => open([0xd0, 0xcf, 0x11, 0xe0])],
+  ['.numbers', () => open(zipped(new JSZip().file('Index/Document.iwa', '')))],
+  ['PDF', () => open('%PDF-1.7')],
+  ['not a table', () => open('<html><body>Sign in</body></html>')],
+  ['damaged', async () => open((await workbookOf([['1 Elm St']])).slice(0, 500))],
+  ['damaged', () => open(withSheet('<row><c></row>'))],
+  ['Row 2 has a quotation mark', () => open('Address\n"1 Elm St\n2 Elm St')],
+  ['no rows', () => open('Address,Notes\n')],
+])('refuses a file, naming "%s"', (cause, attempt) => expect(attempt()).rejects.toThrow(cause));
