@@ -1,5 +1,6 @@
 import type { OutcomeStatus, RouteDoc, RouteStatus, Stop, Territory } from '../model';
 import { containsPoint } from '../territory';
+import { remembered } from './remembered';
 
 /** A route's stops, grouped as the driver sees them. */
 export interface Lineup {
@@ -14,54 +15,52 @@ export interface Lineup {
 
 const byCreation = (a: Stop, b: Stop) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1);
 
-/** Every stop once. Those that the order lacks, added on another phone, go last. */
-export function orderedStops({ order, stops }: RouteDoc): Stop[] {
-  const listedIds = new Set(order.stopIds);
+const inOrder = remembered((stops: RouteDoc['stops'], stopIds: string[]): readonly Stop[] => {
+  const listedIds = new Set(stopIds);
   const listed: Stop[] = [];
   for (const id of listedIds) {
     const stop = stops[id];
     if (stop) listed.push(stop);
   }
-  const unlisted = Object.values(stops).filter((stop) => !listedIds.has(stop.id));
+  const ids = Object.keys(stops);
+  if (listed.length === ids.length) return listed;
+  const unlisted = ids.flatMap((id) => (listedIds.has(id) ? [] : (stops[id] ?? [])));
   return listed.concat(unlisted.sort(byCreation));
-}
+});
+
+/** Every stop once. Those that the order lacks, added on another phone, go last. */
+export const orderedStops = ({ order, stops }: RouteDoc) => inOrder(stops, order.stopIds);
 
 export const statusOfStop = (doc: RouteDoc, stopId: string): OutcomeStatus =>
   doc.outcomes[stopId]?.status ?? 'pending';
 
-// Records are immutable, so a polygon test holds for as long as both objects live.
-const insideByTerritory = new WeakMap<Territory, WeakMap<Stop, boolean>>();
+const isOutside = remembered((stop: Stop, territory: Territory) => !containsPoint(territory, stop));
 
-function isOutside(stop: Stop, territory: Territory): boolean {
-  const known = insideByTerritory.get(territory) ?? new WeakMap<Stop, boolean>();
-  insideByTerritory.set(territory, known);
-  const inside = known.get(stop) ?? containsPoint(territory, stop);
-  known.set(stop, inside);
-  return !inside;
-}
-
-const lineups = new WeakMap<RouteDoc, { territory: Territory | undefined; lineup: Lineup }>();
+const lineUp = remembered(
+  (
+    ordered: readonly Stop[],
+    outcomes: RouteDoc['outcomes'],
+    territory: Territory | undefined,
+    excludeOutside: boolean,
+  ): Lineup => {
+    const outsideIds = new Set<string>();
+    const lineup: Lineup = { finished: [], pending: [], setAside: [], outsideIds };
+    for (const stop of ordered) {
+      const outside = territory !== undefined && isOutside(stop, territory);
+      if (outside) outsideIds.add(stop.id);
+      if ((outcomes[stop.id]?.status ?? 'pending') !== 'pending') lineup.finished.push(stop);
+      else if (outside && excludeOutside) lineup.setAside.push(stop);
+      else lineup.pending.push(stop);
+    }
+    const completedAt = (stop: Stop) => outcomes[stop.id]?.completedAt ?? 0;
+    lineup.finished.sort((a, b) => completedAt(a) - completedAt(b));
+    return lineup;
+  },
+);
 
 /** `territory` is the one that the route names, if it still exists. */
-export function lineupOf(doc: RouteDoc, territory: Territory | undefined): Lineup {
-  const known = lineups.get(doc);
-  if (known && known.territory === territory) return known.lineup;
-
-  const outsideIds = new Set<string>();
-  const lineup: Lineup = { finished: [], pending: [], setAside: [], outsideIds };
-  for (const stop of orderedStops(doc)) {
-    const outside = territory !== undefined && isOutside(stop, territory);
-    if (outside) outsideIds.add(stop.id);
-    if (statusOfStop(doc, stop.id) !== 'pending') lineup.finished.push(stop);
-    else if (outside && doc.route.excludeOutside) lineup.setAside.push(stop);
-    else lineup.pending.push(stop);
-  }
-  const completedAt = (stop: Stop) => doc.outcomes[stop.id]?.completedAt ?? 0;
-  lineup.finished.sort((a, b) => completedAt(a) - completedAt(b));
-
-  lineups.set(doc, { territory, lineup });
-  return lineup;
-}
+export const lineupOf = (doc: RouteDoc, territory: Territory | undefined) =>
+  lineUp(orderedStops(doc), doc.outcomes, territory, doc.route.excludeOutside);
 
 /** Derived rather than stored, so it is right after any merge of two phones' work. */
 export function routeStatus(doc: RouteDoc, territory: Territory | undefined): RouteStatus {

@@ -1,5 +1,5 @@
 import type { OutcomeStatus, Point, RouteDoc, Stop, Territory } from '../model';
-import { endOf, lineupOf, numberingOf, statusOfStop } from '../route';
+import { endOf, lineupOf, numberingOf, numbersIn, statusOfStop } from '../route';
 import { estimateLeg, isSamePoint, type LegLookup } from './estimate';
 import { instantOf, MINUTE_MS, plannedEndOf, plannedStartOf } from './routeClock';
 
@@ -64,7 +64,7 @@ export function timetableOf(
 ): Timetable {
   const { route } = doc;
   const lineup = lineupOf(doc, territory);
-  const numbers = new Map(numberingOf(doc, territory).map((id, index) => [id, index + 1]));
+  const numbers = numbersIn(numberingOf(doc, territory));
   const untimed = (stop: Stop): Visit => ({
     stop,
     number: numbers.get(stop.id) ?? 0,

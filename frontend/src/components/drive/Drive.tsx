@@ -43,16 +43,20 @@ export function Drive({ doc }: { doc: RouteDoc }) {
     return () => void dispatch(drivingChanged(null));
   }, [dispatch, routeId, underWay]);
 
-  const list = useRef<FlatList<Visit>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [currentId]);
-
   // The card comes first; the map and the list catch up.
   const later = useDeferredValue(table);
+  const list = useRef<FlatList<Visit>>(null);
+  const shownId = later.pending[0]?.stop.id;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [shownId]);
   const upcoming = useMemo(() => later.pending.slice(1), [later]);
   const { shown, remaining, showMore } = usePages(upcoming);
   const open = useCallback(
     (stopId: string) => navigation.navigate('StopDetail', { routeId, stopId }),
     [navigation, routeId],
+  );
+  const renderItem = useCallback(
+    ({ item }: { item: Visit }) => <UpcomingRow visit={item} route={route} onOpen={open} />,
+    [open, route],
   );
   const openPin = useCallback((id: string) => id !== 'start' && id !== 'end' && open(id), [open]);
 
@@ -90,15 +94,16 @@ export function Drive({ doc }: { doc: RouteDoc }) {
       }
     >
       <FlatList
+        {...MEMOIZE_ROWS}
         ref={list}
         data={shown}
-        keyExtractor={(visit) => visit.stop.id}
+        keyExtractor={idOf}
         initialNumToRender={3}
         maxToRenderPerBatch={5}
         windowSize={3}
         onEndReached={showMore}
         contentContainerStyle={styles.list}
-        renderItem={({ item }) => <UpcomingRow visit={item} route={route} onOpen={open} />}
+        renderItem={renderItem}
         ListHeaderComponent={
           <>
             <View style={styles.top}>
@@ -131,6 +136,8 @@ export function Drive({ doc }: { doc: RouteDoc }) {
   );
 }
 
+const idOf = (visit: Visit) => visit.stop.id;
+
 const UpcomingRow = memo(function UpcomingRow({
   onOpen,
   ...row
@@ -141,6 +148,9 @@ const UpcomingRow = memo(function UpcomingRow({
 }) {
   return <VisitRow {...row} onPress={() => onOpen(row.visit.stop.id)} />;
 }, readsTheSame);
+
+// Missing from FlatList's types: without it, every render of the header renders each row's cell.
+const MEMOIZE_ROWS = { strictMode: true };
 
 const styles = StyleSheet.create({
   // Room to scroll the last row clear of the Undo bar.

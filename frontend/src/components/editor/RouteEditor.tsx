@@ -1,6 +1,6 @@
 import type { Point, RouteDoc } from '@multistop/core/model';
 import { placeAt, routeStatus, type StopDraft } from '@multistop/core/route';
-import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { routeStatusLooks } from '@/constants/statusLooks';
 import { useTimetable } from '@/src/hooks/useTimetable';
 import { tick } from '@/src/services/device/haptics';
@@ -46,10 +46,13 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
     list.current?.scrollToStop(id);
   }, []);
 
-  // The map catches up after the list, so that a tap never waits for pins.
-  const mapTable = useDeferredValue(table);
-  const mapSelection = useDeferredValue(selectedId);
-  const additions = useDeferredValue(searches);
+  // A tap never waits for the map, and adding a stop doesn't wait for the list either.
+  const now = useMemo(
+    () => ({ doc, table, selectedId, addedId, searches }),
+    [doc, table, selectedId, addedId, searches],
+  );
+  const later = useDeferredValue(now);
+  const listed = later.addedId === addedId ? now : later;
 
   return (
     <Screen
@@ -78,17 +81,24 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
           map={
             <EditorMap
               route={route}
-              table={mapTable}
+              table={later.table}
               territory={territory}
-              highlightedId={mapSelection ?? (doc.drive ? mapTable.pending[0]?.stop.id : undefined)}
-              additions={additions}
+              highlightedId={
+                later.selectedId ?? (doc.drive ? later.table.pending[0]?.stop.id : undefined)
+              }
+              additions={later.searches}
               onPinPress={selectPin}
               onLongPress={dropPin}
             />
           }
         >
           <Toolbar routeId={route.id} locked={route.locked} />
-          <StopList ref={list} doc={doc} table={table} selectedId={selectedId} />
+          <StopList
+            ref={list}
+            doc={listed.doc}
+            table={listed.table}
+            selectedId={listed.selectedId}
+          />
         </MapSheet>
       </StopSearch>
     </Screen>

@@ -1,7 +1,7 @@
 import type { RouteDoc } from '@multistop/core/model';
 import type { Timetable, Visit } from '@multistop/core/schedule';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useImperativeHandle, useRef, type Ref } from 'react';
+import { memo, useCallback, useImperativeHandle, useRef, type Ref } from 'react';
 import { View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { usePages } from '@/src/hooks/usePages';
@@ -28,7 +28,7 @@ interface Props {
   ref: Ref<StopListHandle>;
 }
 
-export function StopList({ doc, table, selectedId, ref }: Props) {
+export const StopList = memo(function StopList({ doc, table, selectedId, ref }: Props) {
   const { route } = doc;
   const routeId = route.id;
   const dispatch = useAppDispatch();
@@ -67,8 +67,8 @@ export function StopList({ doc, table, selectedId, ref }: Props) {
         ref={list}
         data={shown}
         keyExtractor={(visit) => visit.stop.id}
-        initialNumToRender={6}
-        maxToRenderPerBatch={6}
+        initialNumToRender={5}
+        maxToRenderPerBatch={4}
         windowSize={5}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -116,4 +116,4 @@ export function StopList({ doc, table, selectedId, ref }: Props) {
       />
     </View>
   );
-}
+});

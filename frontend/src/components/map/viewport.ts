@@ -23,15 +23,15 @@ export function boundsAround(points: Point[]): Bounds | undefined {
   const width = Math.max(east - west, MIN_SPAN);
   const [lat, lon] = [(south + north) / 2, (west + east) / 2];
   return {
-    south: lat - height * 0.6,
-    north: lat + height * 1.05,
+    south: lat - height * 0.56,
+    north: lat + height * 0.85,
     west: lon - width * 0.62,
     east: lon + width * 0.62,
   };
 }
 
 const ALWAYS_NUMBERED = 25;
-const NUMBERED_CELL = 36;
+const NUMBERED_CELL = 27;
 const DOT_CELL = 14;
 
 /**

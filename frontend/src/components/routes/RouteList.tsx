@@ -1,4 +1,5 @@
 import type { RouteDoc } from '@multistop/core/model';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SwipeListView } from 'react-native-swipe-list-view';
 import { corner, palette, space, tones } from '@/constants/theme';
@@ -18,7 +19,7 @@ const SWIPES = [
 ] as const;
 
 /** A swipe reveals Duplicate or Delete. Each card's menu has both, for those who don't swipe. */
-export function RouteList({ docs, onAction }: Props) {
+export const RouteList = memo(function RouteList({ docs, onAction }: Props) {
   return (
     <SwipeListView
       data={docs}
@@ -61,7 +62,7 @@ export function RouteList({ docs, onAction }: Props) {
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { padding: space.lg, paddingTop: space.xs, gap: space.sm },

@@ -20,11 +20,20 @@ const SPLIT = new Set([
 ]);
 const EMPTY_TABLE = {};
 
+const isRoute = (name: string) => /^replica\/routes\/[^/]+$/.test(name);
+
+/** A route's stops are most of it and a Done doesn't change them, so they are stored apart. */
+const withoutStops = new WeakMap<Tree, Tree>();
+
 function toShards(tree: Tree, prefix = '', shards: Shards = new Map()): Shards {
   for (const [key, value] of Object.entries(tree)) {
     const name = prefix + key;
-    shards.set(name, SPLIT.has(name) ? EMPTY_TABLE : value);
-    if (SPLIT.has(name)) toShards(value as Tree, `${name}/`, shards);
+    const branch = value as Tree;
+    if (SPLIT.has(name)) toShards(branch, `${name}/`, shards.set(name, EMPTY_TABLE));
+    else if (isRoute(name)) {
+      if (!withoutStops.has(branch)) withoutStops.set(branch, { ...branch, stops: EMPTY_TABLE });
+      shards.set(name, withoutStops.get(branch)).set(`${name}/stops`, branch.stops);
+    } else shards.set(name, value);
   }
   return shards;
 }
@@ -36,7 +45,9 @@ function fromShards(shards: Shards): Tree {
     const path = name.split('/');
     const key = path.pop() ?? name;
     const table = path.reduce((tree, step) => tree[step] as Tree, root);
-    table[key] = SPLIT.has(name) ? {} : value;
+    if (SPLIT.has(name)) table[key] = {};
+    else if (isRoute(name)) withoutStops.set((table[key] = { ...(value as Tree) }), value as Tree);
+    else table[key] = value;
   }
   return root;
 }

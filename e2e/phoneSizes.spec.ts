@@ -1,0 +1,55 @@
+import { expectAccessible, snap } from './support/audit';
+import { expect, test } from './support/fixtures';
+import { planDay } from './support/plannedDay';
+import { dragByTouch } from './support/touch';
+
+for (const [width, height] of [
+  [320, 568],
+  [430, 932],
+]) {
+  test(`every screen of the core job fits ${width} points, and is accessible`, async ({
+    driver,
+    page,
+  }) => {
+    const check = async (name) => {
+      await snap(page, `${width}-${name}`);
+      await expectAccessible(page);
+    };
+    await page.setViewportSize({ width, height });
+    await planDay(driver, 5);
+    await driver.editStop((await driver.titles())[0], {
+      Label: 'Wedding flowers for the Riverside Assembly Rooms',
+      Notes: 'Use the loading door at the back and ask for the duty manager.',
+      'Customer phone': '555 0100',
+      'Window start': '7:00',
+      'Window end': '7:30',
+    });
+    await expect(driver.byId('added-row')).toBeHidden();
+    await check('editor');
+    await driver.byId('sheet-handle').click();
+    await expect(driver.byId('sheet-handle')).toHaveAttribute('aria-expanded', 'true');
+    await dragByTouch(driver.rows().nth(1), { y: -200 });
+    await expect(driver.button(/End at the last stop/)).toBeInViewport();
+    await check('editor-tall');
+    await driver.field('Add a stop').fill('12 m');
+    await expect(driver.byId('search-results')).toContainText('Maple');
+    await check('search');
+    await driver.tap('Clear search');
+    await driver.rows().first().click();
+    await check('stop');
+    await driver.tap('Back');
+    await driver.tap('Settings');
+    await check('settings');
+    await driver.tap(/^End location/);
+    await check('place');
+    await driver.tap('Close');
+    await driver.tap('Back');
+    await driver.startDriving();
+    await check('drive');
+    await driver.tap('Back');
+    await driver.tap('Back');
+    await check('routes');
+    await driver.tap('New');
+    await check('new-route');
+  });
+}
