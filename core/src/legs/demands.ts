@@ -16,8 +16,10 @@ export interface Demand {
 
 /** The stops, the start and the end. */
 const FULL_MATRIX_LIMIT = ALL_PAIRS_LIMIT + 2;
-/** Beyond this, the neighbours' legs would push each other out of the cache. */
-const NEIGHBOURS_LIMIT = 4000;
+/** A move that joins two neighbours also makes legs to stops a little farther off. */
+const NEIGHBOURS = 2 * NEAREST_PRICED;
+/** A huge route gets fewer neighbours, or their legs would push each other out of the cache. */
+const MOST_LEGS_TO_NEIGHBOURS = 64_000;
 
 /** A call's headers and round trip cost about as much as this many pairs. */
 const PAIRS_WORTH_A_CALL = 600;
@@ -49,11 +51,12 @@ function everyLeg(spots: Spot[]): Demand {
 
 function legsToNeighbours(spots: Spot[]): Demand {
   const points = spots.map(pointAt);
+  const count = Math.min(NEIGHBOURS, Math.ceil(MOST_LEGS_TO_NEIGHBOURS / spots.length));
   const curve = alongCurve(points);
   const nearestTo = nearestFinder(flatten(points), points.length);
   return {
     sources: curve.map((at) => spots[at]!),
-    targetsOf: (index) => nearestTo(curve[index]!, NEAREST_PRICED).map((at) => spots[at]!),
+    targetsOf: (index) => nearestTo(curve[index]!, count).map((at) => spots[at]!),
     arrange: asListed,
     spare: PAIRS_WORTH_A_CALL,
   };
@@ -62,6 +65,5 @@ function legsToNeighbours(spots: Spot[]): Demand {
 /** The legs that a search among these points should know. Parcels for one door count once. */
 export function legsAmong(points: readonly Point[]): Demand {
   const spots = [...new Set(points.map(spotOf))];
-  if (spots.length <= FULL_MATRIX_LIMIT) return everyLeg(spots);
-  return spots.length <= NEIGHBOURS_LIMIT ? legsToNeighbours(spots) : everyLeg([]);
+  return spots.length <= FULL_MATRIX_LIMIT ? everyLeg(spots) : legsToNeighbours(spots);
 }

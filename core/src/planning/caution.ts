@@ -3,11 +3,13 @@ import { estimateLeg } from '../schedule';
 import type { Outing } from './outing';
 
 const SAMPLES = 60;
+/** A search picks the very legs whose estimates are too kind, so the usual pace isn't enough. */
+const MARGIN = 1.4;
 /** Shorter legs say more about kerbs and corners than about the town's pace. */
 const SHORTEST_SAMPLE_METERS = 150;
 
 /**
- * How many times longer than their estimates this outing's known legs take. Left at their plain
+ * What to multiply estimates by, judging by this outing's known legs. Left at their plain
  * estimates, unknown legs would look like shortcuts in any town slower than the fallback speed.
  * Never under 1, so that a stop which the search finds on time is on time in the ETAs too.
  */
@@ -24,5 +26,5 @@ export function cautionFor({ route, stops }: Outing, index: LegIndex): number {
     }
   }
   ratios.sort((a, b) => a - b);
-  return Math.max(1, ratios[ratios.length >> 1] ?? 1);
+  return Math.max(1, MARGIN * (ratios[ratios.length >> 1] ?? 0));
 }

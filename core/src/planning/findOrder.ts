@@ -1,6 +1,6 @@
 import { spotOf, type Clock, type LegSupply } from '../legs';
 import type { Point, Stop } from '../model';
-import { costOf, isBetter, SLICE_MS, startSearch } from '../optimizer';
+import { costOf, DEFAULT_LIMIT_MS, isBetter, SLICE_MS, startSearch } from '../optimizer';
 import { cautionFor } from './caution';
 import { inSequence, isSameSequence, pathOf, type Outing } from './outing';
 import { nodesOf, problemOf, stopsAt } from './problem';
@@ -25,9 +25,10 @@ export interface Finding {
   rough: boolean;
 }
 
-/** For mending an order after a small change to its stops or legs. */
-const MEND_MS = 300;
 const MENDS = 2;
+
+/** The time for mending an order after a small change. Most of it is set-up, so it grows. */
+const mendMsFor = ({ stops }: Outing) => Math.min(Math.max(300, stops.length), DEFAULT_LIMIT_MS);
 
 /** How long legs are waited for. Those still on the way then serve the next search. */
 const patienceFor = ({ stops }: Outing) => 1000 + 8 * stops.length;
@@ -84,7 +85,7 @@ async function settleOnRoads(errand: Errand, outing: Outing, found: Stop[]): Pro
     await errand.clock.pause();
     best = betterOf(errand, outing, best, found);
     if (!guessed || rough || mends === MENDS) return { outing, order: best, rough };
-    found = await search(errand, outing, best, MEND_MS);
+    found = await search(errand, outing, best, mendMsFor(outing));
   }
   return { outing, order: best, rough: true };
 }
@@ -96,7 +97,7 @@ export async function findOrder(errand: Errand, apply: (finding: Finding) => voi
   while (errand.wanted()) {
     const outing = errand.outing();
     const order = earlier
-      ? await search(errand, outing, inSequence(outing.stops, earlier), MEND_MS)
+      ? await search(errand, outing, inSequence(outing.stops, earlier), mendMsFor(outing))
       : await search(errand, outing, outing.stops);
     const finding = supplied
       ? await settleOnRoads(errand, outing, order)
