@@ -5,6 +5,7 @@ import { advanceClock } from './trustedClock';
 
 export function createBillingService(ports: BillingPorts): BillingService {
   let queue: Promise<unknown> = Promise.resolve();
+  let nextSettling: Promise<unknown> | null = null;
   let purchaseUnderWay: Promise<PurchaseResult> | null = null;
 
   /** One call at a time, so that a slow reply never overwrites a newer one. */
@@ -34,8 +35,13 @@ export function createBillingService(ports: BillingPorts): BillingService {
 
     async getEntitlement() {
       ports.remember({ clock: advanceClock(ports.recall().clock, ports.now()) });
-      // No answer changes nothing: the last one stands until the access rule ends it.
-      await inTurn(() => settle(ports)).catch(() => undefined);
+      // Callers share a settling that hasn't begun, so that on a weak signal they don't pile up.
+      nextSettling ??= inTurn(() => {
+        nextSettling = null;
+        // No answer changes nothing: the last one stands until the access rule ends it.
+        return settle(ports).catch(() => undefined);
+      });
+      await nextSettling;
       return ports.recall();
     },
   };

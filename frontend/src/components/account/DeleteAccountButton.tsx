@@ -1,4 +1,4 @@
-import { isRunning } from '@multistop/core/subscription';
+import { awaitsAnswer, isRunning } from '@multistop/core/subscription';
 import { useState } from 'react';
 import { toFailure } from '@/src/api/failure';
 import { deleteAccount } from '@/src/store/account';
@@ -11,7 +11,7 @@ const CONFIRMATION = 'DELETE';
 
 function storeMayCharge(state: RootState) {
   const subscription = selectSubscription(state);
-  return state.billing.waiting !== null || (isRunning(subscription) && !!subscription?.autoRenew);
+  return awaitsAnswer(state.billing) || (isRunning(subscription) && !!subscription?.autoRenew);
 }
 
 export function DeleteAccountButton() {
@@ -50,7 +50,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       {stillBilled && (
         <Banner
           tone="caution"
-          text="Billing continues: deleting your account doesn't cancel Pro. Cancel it in the store's subscription settings."
+          text="Billing continues: deleting your account doesn't cancel a subscription. Cancel it first, under Manage subscription."
         />
       )}
       {!online && (

@@ -1,6 +1,12 @@
 import { isProPhase, type PlanId } from '@multistop/core/subscription';
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { space } from '@/constants/theme';
 import type { ProFeature } from '@/src/hooks/useProGate';
 import { selectSubscription } from '@/src/store/billing';
@@ -16,8 +22,9 @@ import { StandingNote } from './StandingNote';
 import { useBillingActions } from './useBillingActions';
 import { usePlans } from './usePlans';
 
-/** Below this height the plans come before the benefits, so that a price is in the first view. */
+/** Below this height the plans move up, so that both prices are in the first view. */
 const SHORT_SCREEN = 740;
+const TALL_SCREEN = 840;
 /** Large text can make the pinned buttons taller than this share; then they scroll with the rest. */
 const MOST_PINNED = 0.45;
 
@@ -39,6 +46,12 @@ export function Paywall({ feature }: { feature?: ProFeature }) {
   const plan = offer.plans.find(({ id }) => id === (picked ?? billedPlanId)) ?? offer.plans[0];
   const buttons = <PaywallActions actions={actions} plan={plan} billedPlanId={billedPlanId} />;
   const isShort = height < SHORT_SCREEN;
+  const isRoomy = height >= TALL_SCREEN && standing === 'free';
+
+  function unpinIfTall({ nativeEvent }: LayoutChangeEvent) {
+    // Never for a message, which would then be out of sight.
+    if (!actions.outcome && nativeEvent.layout.height > height * MOST_PINNED) setPinned(false);
+  }
 
   return (
     <Screen
@@ -49,21 +62,11 @@ export function Paywall({ feature }: { feature?: ProFeature }) {
           right={<SimulatorButton onClosed={offer.reload} />}
         />
       }
-      footer={
-        pinned && (
-          <View
-            onLayout={({ nativeEvent }) =>
-              setPinned(nativeEvent.layout.height <= height * MOST_PINNED)
-            }
-          >
-            {buttons}
-          </View>
-        )
-      }
+      footer={pinned && <View onLayout={unpinIfTall}>{buttons}</View>}
     >
       <ScrollView ref={scroll} tabIndex={0} contentContainerStyle={styles.body}>
         {standing !== 'free' && <StandingNote />}
-        <Hero feature={feature} />
+        {(standing === 'free' || !isShort) && <Hero feature={feature} roomy={isRoomy} />}
         {!isShort && <Benefits feature={feature} />}
         {!REMEDIES[standing] && (
           <PlanChoice
@@ -74,12 +77,12 @@ export function Paywall({ feature }: { feature?: ProFeature }) {
             onChoose={setPicked}
           />
         )}
-        {isShort && <Benefits feature={feature} />}
         {!pinned && buttons}
+        {isShort && <Benefits feature={feature} />}
       </ScrollView>
       <StoreSheetHost />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ body: { padding: space.lg, gap: space.md } });
+const styles = StyleSheet.create({ body: { flexGrow: 1, padding: space.lg, gap: space.md } });

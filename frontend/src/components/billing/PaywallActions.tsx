@@ -39,7 +39,7 @@ export function PaywallActions({ actions, plan, billedPlanId }: Props) {
     sells && isPro && 'Starts at your next renewal, with nothing to pay today.',
     sells && plan
       ? `Renews every ${PLAN_WORDS[plan.id].period} until you cancel in the store, at least 24 hours before a renewal.`
-      : 'Pro renews automatically until you cancel it in the store.',
+      : 'Subscriptions renew automatically until cancelled in the store.',
     simulated && 'Simulated store: no money moves.',
   ];
 

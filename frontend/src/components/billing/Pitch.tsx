@@ -7,23 +7,25 @@ import { FeaturePicture } from './FeaturePicture';
 const FEATURES: Record<ProFeature, { icon: IconName; headline: string; benefit: string }> = {
   Import: {
     icon: 'document-text-outline',
-    headline: 'Import the day’s stops in one go',
+    headline: 'Import a day’s stops at once',
     benefit: 'Up to 2,000 stops from Excel or CSV.',
   },
   Territory: {
     icon: 'shapes-outline',
-    headline: 'Keep every route on your patch',
+    headline: 'Keep routes in your territory',
     benefit: 'Draw your area; spot stops outside it.',
   },
 };
 
 /** Leads with the feature that the driver tapped. */
-export function Hero({ feature }: { feature?: ProFeature }) {
+export function Hero({ feature, roomy }: { feature?: ProFeature; roomy: boolean }) {
   return (
-    <View style={styles.hero}>
-      <FeaturePicture feature={feature ?? 'Import'} />
+    <View style={[styles.hero, roomy && styles.roomy]}>
+      <View style={roomy && styles.enlarged}>
+        <FeaturePicture feature={feature ?? 'Import'} />
+      </View>
       <Txt kind="heading" role="heading" aria-level={2} color={palette.onDark} center>
-        {feature ? FEATURES[feature].headline : 'Less typing, more driving'}
+        {feature ? FEATURES[feature].headline : 'Import stops, draw territories'}
       </Txt>
     </View>
   );
@@ -55,7 +57,10 @@ export function Benefits({ feature }: { feature?: ProFeature }) {
 }
 
 const styles = StyleSheet.create({
+  roomy: { flexGrow: 1 },
+  enlarged: { marginVertical: space.md, transform: [{ scale: 1.2 }] },
   hero: {
+    justifyContent: 'center',
     gap: space.md,
     padding: space.lg,
     borderRadius: corner.lg,

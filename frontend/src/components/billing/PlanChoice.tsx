@@ -84,18 +84,16 @@ function PlanRow({ plan, saving, isChosen, isCurrent, ...press }: RowProps) {
         name={isChosen ? 'radio-button-on' : 'radio-button-off'}
         color={isChosen ? tones.brand.dark : palette.fieldBorder}
       />
-      <View style={layout.fill}>
-        <View style={[layout.wrap, styles.spread]}>
-          <View style={[layout.wrap, styles.name]}>
+      <View style={[layout.fill, layout.wrap]}>
+        <View style={styles.name}>
+          <View style={layout.wrap}>
             <Txt kind="name">{name}</Txt>
             {tag && <Pill compact label={tag} tone={isCurrent ? 'notice' : 'current'} />}
           </View>
-          <Txt kind="subheading">{plan.price}</Txt>
+          <Txt kind="caption">{detail}</Txt>
         </View>
-        <View style={[layout.wrap, styles.spread]}>
-          <Txt kind="caption" style={styles.name}>
-            {detail}
-          </Txt>
+        <View style={styles.price}>
+          <Txt kind="subheading">{plan.price}</Txt>
           <Txt kind="caption">a {period}</Txt>
         </View>
       </View>
@@ -116,6 +114,6 @@ const styles = StyleSheet.create({
     borderColor: palette.card,
   },
   chosen: { borderColor: tones.brand.dark, backgroundColor: tones.brand.tint },
-  spread: { justifyContent: 'space-between' },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, gap: 2 },
+  price: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
 });

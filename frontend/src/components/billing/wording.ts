@@ -89,13 +89,14 @@ const FAILURES: Record<Exclude<BillingFailure['cause'], 'declined'>, string> = {
 
 const OUTCOMES: Partial<Record<(PurchaseResult | RestoreResult)['status'], Message>> = {
   purchased: { tone: 'done', text: 'Thank you. Import and Territory are unlocked.' },
+  pending: { tone: 'notice', text: 'Not charged yet. You can close this screen.' },
   alreadyOwned: { tone: 'notice', text: "You already subscribe, so you weren't charged." },
   restored: { tone: 'done', text: 'Pro is restored.' },
   inactive: { tone: 'quiet', text: "We found your subscription, but it isn't active." },
   nothingFound: { tone: 'quiet', text: 'Nothing to restore: this store account has no Pro.' },
 };
 
-/** A cancelled sheet says nothing, and a pending purchase shows as the standing. */
+/** A cancelled sheet says nothing. */
 export function describeResult(result: PurchaseResult | RestoreResult): Message | undefined {
   if (result.status !== 'failed') return OUTCOMES[result.status];
   if (result.cause === 'declined') {
