@@ -10,11 +10,12 @@ import type { Workspace } from './workspace';
 const SEARCH_SHARE = 0.97;
 /** A small route needs about this many kicks for each pair of stops, and then finishes early. */
 const KICKS_PER_PAIR = 2;
+const LEAST_KICKS = 250;
 /** The share of those kicks that may pass without a gain before such a search ends. */
 const PATIENCE = 0.5;
 
 /** In mean legs. Without windows a tour needs less heat, and a long one has no time to cool. */
-const HEAT = { timed: 2, untimed: 1, cooling: 0.1, stopsAtFullHeat: 100 };
+const HEAT = { timed: 3, untimed: 1, cooling: 0.1, stopsAtFullHeat: 100 };
 
 /** The warp rate is steered so that a share of the tours tried meets every window. */
 const STEERING = {
@@ -38,10 +39,10 @@ export class Annealer {
   constructor(
     readonly workspace: Workspace,
     readonly budget: Budget,
-    private readonly random: Random,
+    readonly random: Random,
     private readonly onBest: (best: Solution) => void,
   ) {
-    this.plannedKicks = Math.max(KICKS_PER_PAIR * (workspace.problem.size - 2) ** 2, 200);
+    this.plannedKicks = Math.max(KICKS_PER_PAIR * (workspace.problem.size - 2) ** 2, LEAST_KICKS);
   }
 
   /** From 0 to 1, by time or by kicks, whichever runs out first. */
@@ -78,15 +79,6 @@ export class Annealer {
   *settle(): Work {
     while (descend(this.workspace)) yield;
     this.record();
-  }
-
-  /** Gives up the windows that the workspace misses, and goes on from it as the best. */
-  *concedeLateStops(): Work {
-    const { workspace } = this;
-    workspace.concede(workspace.timetable.missedPositions().map((at) => workspace.tour.nodes[at]!));
-    workspace.setWarpRate(Infinity);
-    this.best?.copyFrom(workspace);
-    yield* this.settle();
   }
 
   private record(): void {

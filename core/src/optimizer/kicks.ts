@@ -5,6 +5,7 @@ import type { Workspace } from './workspace';
 const SPATIAL_SHARE = 0.5;
 /** How many positions the cuts of a kick may span, with no windows and with one on every stop. */
 const REACH = { untimed: 30, timed: 9 };
+const SNAP = { tries: 2, reach: 3 };
 const WALK = { steps: 2, neighbours: 16 };
 
 /** Disturbs the tour around one place. The more stops have windows, the smaller the kick. */
@@ -15,13 +16,25 @@ export function kick(workspace: Workspace, random: Random): void {
     random() < SPATIAL_SHARE * (1 - timedShare)
       ? cutsNearInSpace(workspace, random)
       : cutsNearInOrder(workspace, random, reach);
-  const [a, b, c, d] = [...new Set(cuts)].sort((x, y) => x - y);
+  const [a, b, c, d] = [...new Set(cuts.map((cut) => towardsLongLeg(workspace, random, cut)))].sort(
+    (x, y) => x - y,
+  );
   if (a === undefined || b === undefined) return;
   if (c === undefined) return workspace.apply(reversal(a, b));
   if (d === undefined) return workspace.apply(exchange(a, b, c));
   // The double bridge, which no single move undoes: three segments return in the opposite order.
   workspace.apply(exchange(a, b, d));
   workspace.apply(exchange(a, a + c - b, a + d - b));
+}
+
+/** Long legs lie between clusters, and cuts there change the tour's shape at little cost. */
+function towardsLongLeg({ tour }: Workspace, random: Random, cut: number): number {
+  let longest = cut;
+  for (let count = 0; count < SNAP.tries; count++) {
+    const other = cut - SNAP.reach + randomBelow(random, 2 * SNAP.reach + 1);
+    if (other >= 0 && other < tour.last && tour.legs[other]! > tour.legs[longest]!) longest = other;
+  }
+  return longest;
 }
 
 function cutsNearInOrder({ tour }: Workspace, random: Random, reach: number): number[] {

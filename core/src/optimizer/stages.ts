@@ -2,7 +2,6 @@ import { Annealer } from './annealer';
 import type { Budget } from './budget';
 import { groupByDoor } from './doors';
 import { bestOfAllOrders, EXHAUSTIVE_LIMIT } from './exhaustive';
-import { FIRM_WARP_RATE, firstPass, otherStarts } from './starts';
 import type { Incumbent } from './incumbent';
 import { cachedTravel } from './legCache';
 import { nearestNeighbourOrder } from './nearestNeighbour';
@@ -10,10 +9,17 @@ import { findNeighbours } from './neighbours';
 import type { Problem } from './problem';
 import { race } from './race';
 import type { Random } from './random';
+import { descendFrom, FIRM_RATES, GENTLE_RATES, otherStarts } from './starts';
 import { tidy } from './tidy';
+import { triage } from './triage';
 import { lostStops, withoutIdleDeadlines } from './windows';
 import type { Work } from './work';
 import { Workspace } from './workspace';
+
+/** With no on-time order by this progress, some windows are given up. */
+const ON_TIME_BY = 0.4;
+/** From this progress on, the search polishes the best order that it has met. */
+const BACK_TO_BEST_AT = 0.9;
 
 interface Context {
   budget: Budget;
@@ -48,13 +54,18 @@ export function* runStages(
   const annealer = new Annealer(workspace, budget, random, (best) =>
     incumbent.offerLater(() => doors.toParcels(best.tour.order())),
   );
-  const starts = [yield* firstPass(annealer, nearest)];
+  const firstPass = yield* descendFrom(annealer, nearest, GENTLE_RATES);
   incumbent.offer(doors.toParcels(workspace.tour.order()));
   yield;
-  if (present)
-    starts.push(yield* firstPass(annealer, doors.fromParcels(present), [FIRM_WARP_RATE]));
-  starts.push(...(yield* otherStarts(annealer, random)));
-  yield* race(annealer, starts);
+  const starts = [firstPass];
+  if (present) starts.push(yield* descendFrom(annealer, doors.fromParcels(present), FIRM_RATES));
+  starts.push(...(yield* otherStarts(annealer, firstPass)));
+
+  let leader = yield* race(annealer, starts);
+  if (!annealer.best) yield* annealer.anneal(leader, ON_TIME_BY);
+  if (!annealer.best) leader = yield* triage(annealer, leader);
+  yield* annealer.anneal(leader, BACK_TO_BEST_AT);
+  yield* annealer.anneal(annealer.best!.snapshot(), 1);
 
   const found = incumbent.best();
   yield;

@@ -1,32 +1,37 @@
 import type { Annealer } from './annealer';
+import { cheapestGap } from './cheapestGap';
 import { nearestNeighbourOrder } from './nearestNeighbour';
-import { randomBelow, type Random } from './random';
+import { onTimeCore } from './onTimeCore';
+import { randomBelow } from './random';
 import type { Solution } from './solution';
 import { deadlineOrder } from './windows';
 import type { Work } from './work';
 
-/** The tour takes its shape while windows cost little, and is then bent to meet them. */
-const RISING_WARP_RATES = [0.05, 0.3];
+/** A new tour takes its shape while windows cost little, and is then bent to meet them. */
+export const GENTLE_RATES = [0.05, 0.3];
 /** For an order that already meets its windows, or nearly, and should go on doing so. */
-export const FIRM_WARP_RATE = 20;
-const REPAIR_RATES = [5, 50, 1000];
-const MAX_OTHER_STARTS = 6;
-/** No further start is built once this share of the time has gone. */
-const STARTS_UNTIL = 0.08;
+export const FIRM_RATES = [20];
+const REPAIR_RATES = [3, 100];
 
-/** Applies the moves to `order` until none gains. */
-export function* firstPass(
+const RANDOM_STARTS = 3;
+/** No random start is built once this share of the time has gone. */
+const RANDOM_STARTS_UNTIL = 0.08;
+/** The share of the time for finding an on-time order when the first pass has none. */
+const RESCUE_SHARE = 0.1;
+
+/** Applies the moves to `order` until none gains, at each warp rate in turn. */
+export function* descendFrom(
   annealer: Annealer,
   order: readonly number[],
-  warpRates = RISING_WARP_RATES,
+  warpRates: readonly number[],
 ): Work<Solution> {
   const { workspace } = annealer;
   yield* workspace.load(order);
-  const rates = workspace.timetable.timedCount > 0 ? warpRates : [1];
-  for (const rate of rates) {
+  for (const rate of warpRates) {
     workspace.setWarpRate(rate);
     workspace.queue.addAll();
     yield* annealer.settle();
+    if (workspace.timetable.warp === 0) break;
   }
   const start = workspace.snapshot();
   // An on-time order is wanted early, but the search goes further from the one before the repair.
@@ -39,17 +44,40 @@ export function* firstPass(
   return start;
 }
 
+/** The deadlines that can be met, the late ones in their cheapest gaps, then the rest in order. */
+export function* deadlinesFirst(annealer: Annealer, rest: Solution, share: number): Work<number[]> {
+  const { workspace, random, budget } = annealer;
+  const { problem } = workspace;
+  const order = yield* onTimeCore(problem, random, budget, budget.used() + share);
+  const others = rest.tour.order();
+  const until = budget.used() + share;
+  const onTime = new Set(order);
+  for (const stop of others) {
+    if (onTime.has(stop) || problem.latest[stop] === Infinity || budget.used() >= until) continue;
+    order.splice(cheapestGap(problem, order, stop), 0, stop);
+    yield;
+  }
+  return [...new Set([...order, ...others])];
+}
+
 /** Tours of other shapes: kicks are local, and rarely change which district is served first. */
-export function* otherStarts(annealer: Annealer, random: Random): Work<Solution[]> {
-  const { problem, neighbours, timetable } = annealer.workspace;
+export function* otherStarts(annealer: Annealer, firstPass: Solution): Work<Solution[]> {
+  const { workspace, random, budget } = annealer;
+  const { problem, neighbours } = workspace;
   const stopCount = problem.size - 2;
   const starts: Solution[] = [];
-  if (timetable.timedCount > stopCount / 2)
-    starts.push(yield* firstPass(annealer, deadlineOrder(problem), [FIRM_WARP_RATE]));
-  while (starts.length < MAX_OTHER_STARTS && annealer.budget.used() < STARTS_UNTIL) {
+  if (workspace.timetable.timedCount > stopCount / 2) {
+    starts.push(yield* descendFrom(annealer, deadlineOrder(problem), FIRM_RATES));
+  }
+  for (let count = 0; count < RANDOM_STARTS && budget.used() < RANDOM_STARTS_UNTIL; count++) {
     const first = 1 + randomBelow(random, stopCount);
     const order = yield* nearestNeighbourOrder(problem, neighbours, first);
-    starts.push(yield* firstPass(annealer, starts.length % 2 === 0 ? order.reverse() : order));
+    if (count % 2 === 0) order.reverse();
+    starts.push(yield* descendFrom(annealer, order, GENTLE_RATES));
+  }
+  if (!annealer.best || annealer.best.timetable.missedPositions().length > 0) {
+    const order = yield* deadlinesFirst(annealer, firstPass, RESCUE_SHARE);
+    starts.push(yield* descendFrom(annealer, order, FIRM_RATES));
   }
   return starts;
 }
