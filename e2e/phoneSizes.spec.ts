@@ -28,8 +28,8 @@ for (const [width, height] of [
     await check('editor');
     await driver.byId('sheet-handle').click();
     await expect(driver.byId('sheet-handle')).toHaveAttribute('aria-expanded', 'true');
-    await dragByTouch(driver.rows().nth(1), { y: -200 });
-    await expect(driver.button(/End at the last stop/)).toBeInViewport();
+    await dragByTouch(driver.button(/Start · /), { y: -220 });
+    await expect(driver.rows().nth(2)).toBeInViewport();
     await check('editor-tall');
     await driver.field('Add a stop').fill('12 m');
     await expect(driver.byId('search-results')).toContainText('Maple');

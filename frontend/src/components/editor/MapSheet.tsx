@@ -1,12 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { corner, depth, mapColors, palette, tones, TOUCH_TARGET } from '@/constants/theme';
-import { layout } from '../ui';
 
-/** The sheet's share of the height when low, resting and tall. */
-const RESTS = [0.22, 0.6, 0.9] as const;
+/** The sheet's share of the height when low and when tall. */
+const [LOW, TALL] = [0.26, 0.92];
+/** On a short phone the list needs more of it than the map does. */
+const restingShare = (windowHeight: number) => (windowHeight < 700 ? 0.74 : 0.6);
 const SETTLE = { duration: 220 };
 
 interface Props {
@@ -19,8 +20,9 @@ interface Props {
 /** A map with a sheet over its lower part. Only the handle drags, so the list scrolls freely. */
 export function MapSheet({ map, summary, children }: Props) {
   const [height, setHeight] = useState(0);
-  const [rest, setRest] = useState<number>(RESTS[1]);
-  const share = useSharedValue<number>(RESTS[1]);
+  const resting = restingShare(useWindowDimensions().height);
+  const [rest, setRest] = useState(resting);
+  const share = useSharedValue(resting);
   const settle = (at: number) => {
     share.set(withTiming(at, SETTLE));
     setRest(at);
@@ -30,13 +32,15 @@ export function MapSheet({ map, summary, children }: Props) {
     .runOnJS(true)
     .activeOffsetY([-8, 8])
     .onChange(({ changeY }) => {
-      share.set((now) => Math.min(RESTS[2], Math.max(RESTS[0], now - changeY / height)));
+      share.set((now) => Math.min(TALL, Math.max(LOW, now - changeY / height)));
     })
     .onEnd(({ velocityY }) => {
       const aim = share.get() - (velocityY * 0.15) / height;
-      settle(RESTS.reduce((a, b) => (Math.abs(b - aim) < Math.abs(a - aim) ? b : a)));
+      settle(
+        [LOW, resting, TALL].reduce((a, b) => (Math.abs(b - aim) < Math.abs(a - aim) ? b : a)),
+      );
     });
-  const toggle = () => settle(rest === RESTS[1] ? RESTS[2] : RESTS[1]);
+  const toggle = () => settle(rest === resting ? TALL : resting);
   const tap = Gesture.Tap().runOnJS(true).onStart(toggle);
   const sized = useAnimatedStyle(() => ({ height: `${share.get() * 100}%` }));
 
@@ -45,13 +49,13 @@ export function MapSheet({ map, summary, children }: Props) {
       style={styles.ground}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
-      <View style={layout.fill}>{map}</View>
+      <View style={styles.map}>{map}</View>
       <Animated.View style={[styles.sheet, sized]}>
         <GestureDetector gesture={Gesture.Exclusive(drag, tap)}>
           <Pressable
             role="button"
             accessibilityHint="Makes the list taller or shorter"
-            aria-expanded={rest === RESTS[2]}
+            aria-expanded={rest === TALL}
             onAccessibilityTap={toggle}
             testID="sheet-handle"
             style={styles.handle}
@@ -68,11 +72,13 @@ export function MapSheet({ map, summary, children }: Props) {
 
 const styles = StyleSheet.create({
   ground: { flex: 1, backgroundColor: mapColors.land },
+  map: { flex: 1, overflow: 'hidden' },
   sheet: {
     borderTopLeftRadius: corner.xl,
     borderTopRightRadius: corner.xl,
     backgroundColor: palette.card,
     boxShadow: depth.sheet,
+    overflow: 'hidden',
   },
   handle: { minHeight: TOUCH_TARGET, alignItems: 'center', paddingTop: 8, gap: 8 },
   grip: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: tones.quiet.bright },

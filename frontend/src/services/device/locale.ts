@@ -51,10 +51,12 @@ export const isAfterRouteDay = (instant: number, route: Route) =>
 export const showClockTime = (minutes: number) => timeFormat(minutes * MINUTE_MS, 'UTC');
 
 export function showWindow({ windowStart, windowEnd }: TimeWindow): string | null {
-  const show = (time: number) => showClockTime(time) + (isNextDay(time) ? ' +1 day' : '');
+  // A narrow cell may break the line between the two times, but not inside one.
+  const unbroken = (time: number) => showClockTime(time).replace(' ', '\u00a0');
+  const show = (time: number) => unbroken(time) + (isNextDay(time) ? ' +1 day' : '');
   if (windowStart === null) return windowEnd === null ? null : `By ${show(windowEnd)}`;
   if (windowEnd === null) return `From ${show(windowStart)}`;
-  return `${showClockTime(windowStart)} – ${show(windowEnd)}`;
+  return `${unbroken(windowStart)} – ${show(windowEnd)}`;
 }
 
 /** A route's `YYYY-MM-DD`. */
