@@ -41,7 +41,7 @@ it('answers with the newest leg in that direction, and a frozen view with the ne
       const views = shapes.map(([sources, targets], seconds) => {
         index.add(block(sources, targets, seconds));
         sources.forEach((from) => targets.forEach((to) => latest.set(`${from}>${to}`, seconds)));
-        index.leg(sources[0], 9);
+        index.needs(sources[0], 9, 0);
         return { frozen: index.frozenSeconds(), then: new Map(latest) };
       });
       for (let pair = 0; pair < 36; pair++) {

@@ -48,9 +48,9 @@ export function indexBlocks(initial: readonly Block[]) {
     return addresses.get(to);
   }
 
-  function addressBefore(limit: number, from: Spot, to: Spot): number | undefined {
-    const { rowAddresses } = sources.get(from)!;
-    for (let row = rowAddresses.length - 1; row >= 0; row--) {
+  /** Searches the rows from `oldest` on, newest first, for an address under `limit`. */
+  function scan({ rowAddresses }: Source, to: Spot, oldest: number, limit: number) {
+    for (let row = rowAddresses.length - 1; row >= oldest; row--) {
       const first = rowAddresses[row]!;
       const at = first < limit ? blockAt(first).targets.indexOf(to) : -1;
       if (at !== -1) return first + at;
@@ -64,7 +64,10 @@ export function indexBlocks(initial: readonly Block[]) {
     /** The road leg, fresh or stale. */
     leg(from: Spot, to: Spot): Leg | undefined {
       if (from === to) return { seconds: 0, meters: 0 };
-      const address = addressOf(from, to);
+      // An ETA reads one leg of a row, while a screen waits: too little to fill the row's map for.
+      const source = sources.get(from);
+      const address =
+        source && (scan(source, to, source.rowsRead, Infinity) ?? source.addresses.get(to));
       if (address === undefined) return undefined;
       const block = blockAt(address);
       const at = address % BLOCK_SPAN;
@@ -89,7 +92,9 @@ export function indexBlocks(initial: readonly Block[]) {
       return (from: Spot, to: Spot): number => {
         if (from === to) return 0;
         let address = addressOf(from, to);
-        if (address !== undefined && address >= limit) address = addressBefore(limit, from, to);
+        if (address !== undefined && address >= limit) {
+          address = scan(sources.get(from)!, to, 0, limit);
+        }
         return address === undefined ? NO_ROAD : blockAt(address).seconds[address % BLOCK_SPAN]!;
       };
     },
