@@ -14,6 +14,8 @@ import { nextId, phoneOn, sampleRoute, sampleTerritory } from '../../../core/tes
 import { syncServerOf } from '../../testing/syncClient';
 import { startTestApp } from '../../testing/testApp';
 import { users } from '../account/tables';
+import { hasPro } from '../billing/access';
+import { endPro, grantPro } from '../billing/testing/grantPro';
 import { pushRecords } from './push';
 import { syncAccounts, syncRecords } from './tables';
 
@@ -185,16 +187,17 @@ test('a push that carries plan: pro changes nothing', async () => {
 
   const [row] = await backend.db.select().from(users).where(eq(users.id, driver.user.id));
   expect(row).toMatchObject({ plan: 'free', proExpiresAt: null });
+  expect(await hasPro(backend.db, driver.user.id)).toBe(false);
   expect(JSON.stringify(await stored())).not.toContain('plan');
 });
 
 test('a territory drawn offline and synced after Pro expired is kept, and blocks nothing', async () => {
   const { driver, server, phone } = await account();
+  await grantPro(backend.db, driver.user.id);
   const [drawn, doc] = [sampleTerritory(), sampleRoute(1)];
   doc.route.territoryId = drawn.id;
   phone.replica = saveRoute(saveTerritory(phone.replica, drawn, 1000), doc, 1000);
-  const lapsed = { plan: 'free', proExpiresAt: new Date(Date.now() - 86_400_000) };
-  await backend.db.update(users).set(lapsed).where(eq(users.id, driver.user.id));
+  await endPro(backend.db, driver.user.id);
 
   const fresh = phoneOn(server);
   for (const each of [phone, fresh]) await exchangeChanges(each);

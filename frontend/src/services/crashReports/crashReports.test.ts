@@ -17,11 +17,11 @@ function launch(dsn) {
     },
     { get: (known, name) => known[name] ?? (async () => null) },
   );
-  require('react-native').NativeModules.RNSentry = native;
+  jest.requireActual('react-native').NativeModules.RNSentry = native;
   if (dsn) process.env.EXPO_PUBLIC_SENTRY_DSN = dsn;
   else delete process.env.EXPO_PUBLIC_SENTRY_DSN;
-  const { startCrashReports, reportCrash } = require('.');
-  const sentry = require('@sentry/react-native');
+  const { startCrashReports, reportCrash } = jest.requireActual('.');
+  const sentry = jest.requireActual('@sentry/react-native');
   startCrashReports();
 
   async function report(error) {
