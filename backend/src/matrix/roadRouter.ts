@@ -1,4 +1,5 @@
 import type { Bounds, Leg, MatrixReply, MatrixRequest, Point } from '@multistop/core/model';
+import { metersBetween } from '@multistop/core/schedule';
 import type { Actor } from '@valhallajs/valhallajs';
 import { LRUCache } from 'lru-cache';
 import { FairQueue } from './fairQueue';
@@ -15,6 +16,8 @@ const queue = new FairQueue(2);
 
 /** Each call is kept short, since the queue can only change accounts between calls. */
 const SOURCES_PER_CALL = 8;
+/** Past this, a single source searches much of a large map. */
+const FAR_METERS = 20_000;
 const TARGETS_PER_CALL = 500;
 const COLUMN_SOURCES_PER_CALL = 25;
 const POINTS_PER_SCREENING = 100;
@@ -69,13 +72,16 @@ export class RoadRouter {
     const [from, to] = [usableOf(sources), usableOf(targets)];
 
     const legs = new Map(from.map((point) => [keyOf(point), new Map<string, Leg>()]));
+    const isSpread = [...from, ...to].some(
+      (point) => metersBetween(point, to[0] ?? point) > FAR_METERS,
+    );
     const calls = chunks(to, TARGETS_PER_CALL).flatMap((columns) => {
       // Given more sources than targets, the outward search runs backwards and gives other times.
       // The two-way search agrees with it, and is the quicker way to fill a single column.
       const [actor, size] =
         columns.length === 1 && from.length > 1
           ? [this.bothWays, COLUMN_SOURCES_PER_CALL]
-          : [this.outward, Math.min(columns.length, SOURCES_PER_CALL)];
+          : [this.outward, isSpread ? 1 : Math.min(columns.length, SOURCES_PER_CALL)];
       return chunks(from, size).map((rows) => inTurn(() => fill(legs, actor, rows, columns)));
     });
     await Promise.all(calls);

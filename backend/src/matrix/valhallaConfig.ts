@@ -73,6 +73,8 @@ export function valhallaConfig(dir: string, algorithm: MatrixAlgorithm = 'timedi
     },
     thor: {
       source_to_target_algorithm: algorithm,
+      // Without a second pass it finds no way into some access-only roads.
+      costmatrix: { allow_second_pass: true },
       max_reserved_labels_count_dijkstras: 100_000,
       max_reserved_labels_count_bidir_dijkstras: 20_000,
     },

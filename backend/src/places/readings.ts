@@ -49,6 +49,13 @@ function spansOf(tokens: Token[]): Span[] {
   return spans;
 }
 
+/** Looking for typos is the slow part, so skip spans that take in the house or stop short. */
+function mayBeMisspelled(tokens: Token[], { from, to }: Span): boolean {
+  const [previous, first, next] = [tokens[from - 1], tokens[from]!, tokens[to]];
+  const isHouse = isNumeral(first.text) && !first.ordinal && !(previous && isNumberPart(previous));
+  return !isHouse && !(next && next.gap !== ',' && isStreetType(shorten(next.text)[0]!));
+}
+
 /** The house number that touches the name, on the side that the map prefers if both have one. */
 function numberBeside(tokens: Token[], { from, to }: Span, preferFirst: boolean) {
   let [start, end] = [from, to];
@@ -92,7 +99,7 @@ export class QueryReader {
     });
     if (readings.some(({ doubt }) => doubt < COST.doubt)) return readings;
     const misspelled = longest
-      .filter((span) => !named.includes(span))
+      .filter((span) => !named.includes(span) && mayBeMisspelled(tokens, span))
       .flatMap((span) => this.readSpan(tokens, span, this.names.misspelled(span.words)));
     return [...readings, ...misspelled];
   }
