@@ -56,7 +56,8 @@ export function MapSheet({ map, summary, children }: Props) {
             role="button"
             accessibilityHint="Makes the list taller or shorter"
             aria-expanded={rest === TALL}
-            onAccessibilityTap={toggle}
+            accessibilityActions={[{ name: 'activate' }]}
+            onAccessibilityAction={toggle}
             testID="sheet-handle"
             style={styles.handle}
           >
