@@ -1,5 +1,6 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import { nameSchema } from './name';
 import { placeSchema } from './place';
 import { instantSchema, stampedSchema } from './stamped';
 import { MINUTES_PER_DAY, serviceMinSchema, type Outcome, type Stop } from './stop';
@@ -14,11 +15,7 @@ const clockTimeSchema = z
 const SPEED_RANGE = 'Enter a speed from 3 to 130 km/h.';
 
 export const routeSettingsSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Give the route a name.')
-    .max(60, 'Keep the name to 60 characters.'),
+  name: nameSchema('route'),
   date: z.iso.date('Choose a date.'),
   start: placeSchema.nullable(),
   startTime: clockTimeSchema,

@@ -3,7 +3,7 @@ import type { Visit } from '@multistop/core/schedule';
 import { outcomeLooks } from '@/constants/statusLooks';
 import type { Tone } from '@/constants/theme';
 import {
-  isAfterRouteDay,
+  showDaysLater,
   showEta,
   showMinutes,
   showTime,
@@ -29,8 +29,9 @@ export function timeOf({ eta, leaveAt }: Visit, route: Route): string {
 
 export function timeNoteOf(visit: Visit, route: Route): string {
   if (visit.eta === null) return '';
-  const nextDay = isAfterRouteDay(visit.eta, route);
-  return [nextDay && '+1 day', visit.estimated && 'estimated'].filter(Boolean).join('\n');
+  return [showDaysLater(visit.eta, route), visit.estimated && 'estimated']
+    .filter(Boolean)
+    .join('\n');
 }
 
 export function warningsOf({ stop, lateMin, outside }: Visit): Flag[] {

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { claimStorage } from '../storage/exclusiveUse';
 import { watchConnection } from './connection';
 import { dialableNumber, draftText, navigateTo } from './handOff';
-import { showDistance, showWindow } from './locale';
+import { showDaysLater, showDistance, showWindow } from './locale';
 import { locateDriver } from './location';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
@@ -63,4 +63,14 @@ it('never has to hand its storage over', async () => {
 it("shows times and distances in the phone's way", () => {
   expect(showWindow({ windowStart: 1425, windowEnd: 1470 })).toBe('23:45 – 00:30 +1 day');
   expect(showDistance(12_340)).toBe('12.3 km');
+});
+
+it.each([
+  ['2027-03-27T23:59:00Z', ''],
+  ['2027-03-27T23:59:01Z', '+1 day'],
+  ['2027-03-28T22:30:00Z', '+1 day'],
+  ['2027-03-28T23:00:00Z', '+2 days'],
+])('counts the days to %s across a clock change', (time, days) => {
+  const route = { date: '2027-03-27', timeZone: 'Europe/London' };
+  expect(showDaysLater(Date.parse(time), route)).toBe(days);
 });

@@ -44,9 +44,14 @@ export const showTime = (instant: number, timeZone = phoneTimeZone()) =>
 export const showEta = (instant: number, route: Route) =>
   timeFormat(roundUpToMinute(instant), route.timeZone);
 
-/** Whether an instant, as shown, falls after the route's date. */
-export const isAfterRouteDay = (instant: number, route: Route) =>
-  roundUpToMinute(instant) >= instantOf(route, MINUTES_PER_DAY);
+/** "+1 day" when an ETA, as shown, falls after the route's date; otherwise empty. */
+export function showDaysLater(instant: number, route: Route): string {
+  const shown = roundUpToMinute(instant);
+  // Within one of the count whatever the clock changes, and the next midnight settles which.
+  const about = Math.round((shown - instantOf(route, 0)) / (MINUTES_PER_DAY * MINUTE_MS));
+  const days = shown >= instantOf(route, about * MINUTES_PER_DAY) ? about : about - 1;
+  return days > 0 ? `+${showCount(days, 'day')}` : '';
+}
 
 export const showClockTime = (minutes: number) => timeFormat(minutes * MINUTE_MS, 'UTC');
 

@@ -7,11 +7,12 @@ const TAIL = 6;
 
 function numberedPin(pin: MapPin): Layer {
   const size = pin.prominent ? 36 : 28;
+  const width = Math.max(size, 8 + 7 * pin.label.length);
   const color = tones[pin.tone].dark;
   const disc = document.createElement('div');
   disc.textContent = pin.label;
   disc.style.cssText = `box-sizing:border-box;height:${size}px;border:2px solid ${palette.card};
-    border-radius:50%;display:grid;place-content:center;font:800 12px ${BROWSER_FONT};
+    border-radius:${size}px;display:grid;place-content:center;font:800 12px ${BROWSER_FONT};
     color:${palette.onDark};background:${color};box-shadow:${depth.pin}`;
   const tail = document.createElement('div');
   tail.style.cssText = `width:0;margin:-1px auto 0;border:5px solid transparent;border-bottom:0;
@@ -22,8 +23,8 @@ function numberedPin(pin: MapPin): Layer {
     icon: divIcon({
       html,
       className: 'map-pin',
-      iconSize: [size, size + TAIL],
-      iconAnchor: [size / 2, size + TAIL],
+      iconSize: [width, size + TAIL],
+      iconAnchor: [width / 2, size + TAIL],
     }),
     zIndexOffset: pin.prominent ? 1000 : 0,
     // The list is the way to each stop for keyboards and screen readers.
