@@ -46,6 +46,16 @@ describe('text', () => {
     expect((await open(Buffer.from(list, encoding))).rows.at(-1).cells).toEqual(['4 Mühle Road']);
   });
 
+  it('decodes UTF-8 with one accent among English notes', async () => {
+    const list = `Address\nCafé\n${'Leave it at the side of the house and ring the bell\n'.repeat(9)}`;
+    expect((await open(list)).rows[0].cells).toEqual(['Café']);
+  });
+
+  it.each([0, 1, 2])('decodes UTF-8 wherever its sample ends (%i)', async (shift) => {
+    const cell = `é${'x'.repeat(shift)}${'€'.repeat(500)}`;
+    expect((await open(`Address\n${cell}`)).rows[0].cells).toEqual([cell]);
+  });
+
   it("numbers rows as a spreadsheet does, after sep= and a cell's line break", async () => {
     const { rows } = await open('sep=;\nAddress;Notes\n1 Elm St;"a\nb"\n\n2 Elm St;');
     expect(rows.map(({ number }) => number)).toEqual([2, 4]);

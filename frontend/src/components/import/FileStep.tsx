@@ -35,7 +35,7 @@ export function FileStep({ onRead }: { onRead: (file: StopListFile) => void }) {
       <BlankSlate
         icon="document-text-outline"
         title="A row for each stop"
-        message="A .csv or .xlsx file of up to 2,000 rows and 5 MB. Each row needs an address or coordinates; labels, notes, phones and time windows come along."
+        message="A .csv or .xlsx file of up to 2,000 rows and 5&nbsp;MB. Each row needs an address or coordinates; labels, notes, phones and time windows come along."
       />
     </ImportFrame>
   );
