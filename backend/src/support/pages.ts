@@ -6,6 +6,7 @@ import { THREADS_PER_PAGE, type Thread } from './threads';
 const STYLE = new Markup(`<style>
   body { margin: 0; background: #F8FAFC; color: #1E293B; font: 15px/1.45 system-ui, sans-serif; }
   main { max-width: 680px; margin: auto; padding: 16px; overflow-wrap: anywhere; }
+  h1 { font-size: 20px; }
   nav { display: flex; justify-content: space-between; align-items: center; }
   a { display: inline-block; padding: 12px 0; color: #0F766E; font-weight: 700; }
   ul { padding: 0; list-style: none; }
