@@ -100,7 +100,7 @@ test('a pending purchase survives a restart, and approval unlocks it unprompted'
   await sees(driver, 'You have Pro');
 });
 
-test('Restore tells nothing found from a failure', async ({ driver }) => {
+test('Restore tells nothing found from a failure, and the legal links open', async ({ driver }) => {
   const store = await storeOf(driver);
   await openPaywall(driver);
   await driver.tap('Restore');
@@ -108,6 +108,15 @@ test('Restore tells nothing found from a failure', async ({ driver }) => {
   await store.set({ availability: 'down' });
   await driver.tap('Restore');
   await sees(driver, "Couldn't reach the store");
+
+  for (const [name, title] of Object.entries({
+    Terms: 'Terms of Use',
+    Privacy: 'Privacy Policy',
+  })) {
+    const opened = driver.page.context().waitForEvent('page');
+    await driver.page.getByRole('link', { name }).click();
+    await expect((await opened).getByRole('heading', { name: title })).toBeVisible();
+  }
 });
 
 test('with no store, purchases are unavailable and the simulator is absent', async ({ driver }) => {
@@ -115,8 +124,8 @@ test('with no store, purchases are unavailable and the simulator is absent', asy
     const entitlement = await (await route.fetch()).json();
     await route.fulfill({ json: { ...entitlement, store: null } });
   });
-  await driver.page.reload();
   await driver.openTab('Account');
+  await expect(driver.button('Upgrade to Pro')).toBeVisible();
   await expect(driver.button('Store simulator')).toHaveCount(0);
   await driver.tap('Upgrade to Pro');
   await sees(driver, "Purchases aren't available");
@@ -167,23 +176,12 @@ test('with no signal Pro outlasts a due renewal by 72 hours, whatever the clock 
   await reopenAt(subscription!.expiresAt + 73 * HOUR_MS);
   await sees(driver, 'Connect to confirm Pro');
   await snap(page, 'account-unconfirmed');
+  await expectAccessible(page);
   await reopenAt(Date.now());
   await sees(driver, 'Connect to confirm Pro');
   await page.unrouteAll();
   await comeBack(driver);
   await sees(driver, 'You have Pro');
-});
-
-test('the Terms and Privacy links open their pages', async ({ driver }) => {
-  await openPaywall(driver);
-  for (const [name, title] of Object.entries({
-    Terms: 'Terms of Use',
-    Privacy: 'Privacy Policy',
-  })) {
-    const opened = driver.page.context().waitForEvent('page');
-    await driver.page.getByRole('link', { name }).click();
-    await expect((await opened).getByRole('heading', { name: title })).toBeVisible();
-  }
 });
 
 const SIZES = [

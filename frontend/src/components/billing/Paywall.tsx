@@ -39,7 +39,7 @@ export function Paywall({ feature }: { feature?: ProFeature }) {
   const { standing, busy } = actions;
 
   // The standing is explained at the top.
-  useEffect(() => scroll.current?.scrollTo({ y: 0 }), [standing]);
+  useEffect(() => scroll.current?.scrollTo({ y: 0, animated: false }), [standing]);
 
   const held = isProPhase(standing) ? subscription : null;
   const billedPlanId = held?.nextPlanId ?? held?.planId;

@@ -24,7 +24,13 @@ export function Hero({ feature, roomy }: { feature?: ProFeature; roomy: boolean 
       <View style={roomy && styles.enlarged}>
         <FeaturePicture feature={feature ?? 'Import'} />
       </View>
-      <Txt kind="heading" role="heading" aria-level={2} color={palette.onDark} center>
+      <Txt
+        kind={roomy ? 'title' : 'heading'}
+        role="heading"
+        aria-level={2}
+        color={palette.onDark}
+        center
+      >
         {feature ? FEATURES[feature].headline : 'Import stops, draw territories'}
       </Txt>
     </View>
