@@ -10,7 +10,7 @@ import type { Workspace } from './workspace';
 const SEARCH_SHARE = 0.97;
 /** A small route needs about this many kicks for each pair of stops, and then finishes early. */
 const KICKS_PER_PAIR = 2;
-const LEAST_KICKS = 250;
+const LEAST_KICKS = 200;
 /** The share of those kicks that may pass without a gain before such a search ends. */
 const PATIENCE = 0.5;
 
@@ -59,25 +59,28 @@ export class Annealer {
     for (let count = 1; this.progress() < until; count++) {
       this.kicks++;
       kick(workspace, random);
-      while (descend(workspace)) yield;
-      this.record();
+      yield* this.settle(until);
       const allowance = -this.temperature() * Math.log(random());
       if (workspace.score() <= current.score() + allowance) current.copyFrom(workspace);
       else workspace.copyFrom(current);
 
       if (current.timetable.warp === 0) onTime++;
-      if (count % STEERING.period === 0 && this.steerWarpRate(onTime / STEERING.period)) {
-        yield* this.settle();
+      if (count % STEERING.period === 0) {
+        this.steerWarpRate(onTime / STEERING.period);
+        yield* this.settle(until);
         current.copyFrom(workspace);
+        onTime = 0;
       }
-      if (count % STEERING.period === 0) onTime = 0;
       yield;
     }
   }
 
-  /** Descends until no queued node gains. */
-  *settle(): Work {
-    while (descend(this.workspace)) yield;
+  /** Descends until no queued node gains. One that still warps at `until` is cut short. */
+  *settle(until: number): Work {
+    const { workspace, budget } = this;
+    this.record();
+    while ((workspace.timetable.warp === 0 || budget.used() < until) && descend(workspace)) yield;
+    workspace.queue.clear();
     this.record();
   }
 
@@ -99,16 +102,14 @@ export class Annealer {
     return (tour.driving / tour.last) * heat * HEAT.cooling ** this.progress();
   }
 
-  /** Returns whether there is a rate to steer. */
-  private steerWarpRate(onTimeShare: number): boolean {
+  private steerWarpRate(onTimeShare: number): void {
     const { workspace } = this;
     const { timedCount, warpRate } = workspace.timetable;
-    if (timedCount === 0 || warpRate === Infinity) return false;
+    if (timedCount === 0 || warpRate === Infinity) return;
     const { up, urgentUp, down, least, most } = STEERING;
     // Until some tour has met every window, finding one is urgent.
     const factor = onTimeShare > STEERING.onTimeShare ? down : this.best ? up : urgentUp;
     workspace.setWarpRate(Math.min(Math.max(warpRate * factor, least), most));
     if (workspace.timetable.warp > 0) workspace.queueMissed();
-    return true;
   }
 }

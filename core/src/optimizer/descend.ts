@@ -6,11 +6,14 @@ import { swapSegments } from './moves/swapSegments';
 import type { Workspace } from './workspace';
 
 const NODES_PER_STEP = 6;
+/** With more windows than this, pricing the moves of one node is a step's worth of work. */
+const MANY_WINDOWS = 100;
 
 /** Improves the tour around a few queued nodes. Returns whether more are waiting. */
 export function descend(workspace: Workspace): boolean {
-  const { queue } = workspace;
-  for (let count = 0; count < NODES_PER_STEP && queue.length > 0; count++) {
+  const { queue, timetable } = workspace;
+  const nodes = timetable.timedCount > MANY_WINDOWS ? 1 : NODES_PER_STEP;
+  for (let count = 0; count < nodes && queue.length > 0; count++) {
     improveAt(workspace, queue.take());
   }
   return queue.length > 0;

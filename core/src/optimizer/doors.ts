@@ -34,12 +34,11 @@ export function* groupByDoor(problem: Problem): Work<Doors> {
     if (node % 16 === 0) yield;
   }
 
-  const fromParcels = (order: readonly number[]) => [...new Set(order.map((n) => doorOf[n]!))];
-  const toParcels = (order: readonly number[]) => order.flatMap((door) => doors[door]!);
-  if (doors.length === size) return { problem, fromParcels, toParcels };
+  if (doors.length === size) return { problem, fromParcels: unchanged, toParcels: unchanged };
 
   const firsts = doors.map((parcels) => parcels[0]!);
   const pick = (values: ArrayLike<number>) => firsts.map((node) => values[node]!);
+  yield;
   const merged: Problem = {
     size: doors.length,
     travel: (from, to) => travel(firsts[from]!, firsts[to]!),
@@ -48,8 +47,14 @@ export function* groupByDoor(problem: Problem): Work<Doors> {
     latest: pick(latest),
     points: points && { x: pick(points.x), y: pick(points.y) },
   };
-  return { problem: merged, fromParcels, toParcels };
+  return {
+    problem: merged,
+    fromParcels: (order) => [...new Set(order.map((node) => doorOf[node]!))],
+    toParcels: (order) => order.flatMap((door) => doors[door]!),
+  };
 }
+
+const unchanged = (order: readonly number[]) => [...order];
 
 function sameDoor({ size, travel }: Problem, a: number, b: number): boolean {
   if (travel(a, b) !== 0 || travel(b, a) !== 0) return false;

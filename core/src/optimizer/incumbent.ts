@@ -1,21 +1,17 @@
 import { costOf, isBetter, type Cost } from './cost';
-import { stopsOf, type Problem } from './problem';
+import type { Problem } from './problem';
 
 /** The best order so far by the true cost, whatever simplified problem an offer came from. */
 export class Incumbent {
-  private cost: Cost | undefined;
+  private held: { order: readonly number[]; cost: Cost } | undefined;
   private pending: (() => number[]) | undefined;
 
-  constructor(
-    private readonly problem: Problem,
-    private order?: readonly number[],
-  ) {}
+  constructor(private readonly problem: Problem) {}
 
+  /** On a tie the earlier offer stays. */
   offer(order: readonly number[]): void {
     const cost = costOf(this.problem, order);
-    if (this.order && !isBetter(cost, (this.cost ??= costOf(this.problem, this.order)))) return;
-    this.order = order;
-    this.cost = cost;
+    if (!this.held || isBetter(cost, this.held.cost)) this.held = { order, cost };
   }
 
   /** For a stream of ever better orders: only the latest is read and priced, and only on demand. */
@@ -23,9 +19,9 @@ export class Incumbent {
     this.pending = read;
   }
 
-  best(): number[] {
+  best(): readonly number[] | undefined {
     if (this.pending) this.offer(this.pending());
     this.pending = undefined;
-    return this.order ? [...this.order] : stopsOf(this.problem);
+    return this.held?.order;
   }
 }

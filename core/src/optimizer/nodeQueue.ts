@@ -21,6 +21,10 @@ export class NodeQueue {
     for (let node = 0; node < this.size; node++) this.add(node);
   }
 
+  clear(): void {
+    while (this.length > 0) this.take();
+  }
+
   take(): number {
     const node = this.ring[this.head]!;
     if (++this.head === this.size) this.head = 0;

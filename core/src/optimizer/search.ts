@@ -1,11 +1,11 @@
 import { Budget } from './budget';
 import { Incumbent } from './incumbent';
-import type { Problem } from './problem';
+import { stopsOf, type Problem } from './problem';
 import { seededRandom } from './random';
 import { runStages } from './stages';
 
 /** A slice this long, with the step that overruns it, stays inside one frame. */
-export const SLICE_MS = 8;
+export const SLICE_MS = 6;
 export const DEFAULT_LIMIT_MS = 2000;
 
 /** Leaves room under the limit for the last step and for reading the result. */
@@ -34,7 +34,7 @@ export function startSearch(problem: Problem, options: SearchOptions): Search {
   const { seed = 1, limitMs = DEFAULT_LIMIT_MS, now } = options;
   const order = options.order && [...options.order];
   const budget = new Budget(limitMs, now);
-  const incumbent = new Incumbent(problem, order);
+  const incumbent = new Incumbent(problem);
   const work = runStages(problem, order, { budget, incumbent, random: seededRandom(seed) });
   let finished = false;
   return {
@@ -49,6 +49,6 @@ export function startSearch(problem: Problem, options: SearchOptions): Search {
       }
       return finished;
     },
-    best: () => incumbent.best(),
+    best: () => [...(incumbent.best() ?? order ?? stopsOf(problem))],
   };
 }

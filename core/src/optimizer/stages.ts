@@ -33,6 +33,8 @@ export function* runStages(
   present: readonly number[] | undefined,
   { budget, incumbent, random }: Context,
 ): Work {
+  if (present) incumbent.offer(present);
+  yield;
   if (parcels.size - 2 <= EXHAUSTIVE_LIMIT) {
     incumbent.offer(yield* bestOfAllOrders({ ...parcels, travel: cachedTravel(parcels) }));
     return;
@@ -43,6 +45,7 @@ export function* runStages(
   const cached = { ...doors.problem, travel: cachedTravel(doors.problem) };
   yield;
   const nearest = yield* nearestNeighbourOrder(cached, neighbours);
+  yield;
   incumbent.offer(doors.toParcels(nearest));
   yield;
   const problem = withoutIdleDeadlines(cached, nearest);
@@ -55,6 +58,7 @@ export function* runStages(
     incumbent.offerLater(() => doors.toParcels(best.tour.order())),
   );
   const firstPass = yield* descendFrom(annealer, nearest, GENTLE_RATES);
+  yield;
   incumbent.offer(doors.toParcels(workspace.tour.order()));
   yield;
   const starts = [firstPass];
@@ -67,9 +71,10 @@ export function* runStages(
   yield* annealer.anneal(leader, BACK_TO_BEST_AT);
   yield* annealer.anneal(annealer.best!.snapshot(), 1);
 
-  const found = incumbent.best();
+  const found = incumbent.best()!;
   yield;
   yield* workspace.load(doors.fromParcels(found));
   yield* tidy(workspace);
+  yield;
   incumbent.offer(doors.toParcels(workspace.tour.order()));
 }

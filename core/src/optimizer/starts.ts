@@ -13,11 +13,13 @@ export const GENTLE_RATES = [0.05, 0.3];
 export const FIRM_RATES = [20];
 const REPAIR_RATES = [3, 100];
 
+/** The most time for one descent that is still missing windows. */
+const DESCENT_SHARE = 0.2;
 const RANDOM_STARTS = 3;
 /** No random start is built once this share of the time has gone. */
-const RANDOM_STARTS_UNTIL = 0.08;
-/** The share of the time for finding an on-time order when the first pass has none. */
-const RESCUE_SHARE = 0.1;
+const RANDOM_STARTS_UNTIL = 0.11;
+/** The most time for the start that is built around the deadlines. */
+const DEADLINES_FIRST_SHARE = 0.1;
 
 /** Applies the moves to `order` until none gains, at each warp rate in turn. */
 export function* descendFrom(
@@ -25,12 +27,13 @@ export function* descendFrom(
   order: readonly number[],
   warpRates: readonly number[],
 ): Work<Solution> {
-  const { workspace } = annealer;
+  const { workspace, budget } = annealer;
+  const until = budget.used() + DESCENT_SHARE;
   yield* workspace.load(order);
   for (const rate of warpRates) {
     workspace.setWarpRate(rate);
     workspace.queue.addAll();
-    yield* annealer.settle();
+    yield* annealer.settle(until);
     if (workspace.timetable.warp === 0) break;
   }
   const start = workspace.snapshot();
@@ -39,7 +42,7 @@ export function* descendFrom(
     if (annealer.best) break;
     workspace.setWarpRate(rate);
     workspace.queueMissed();
-    yield* annealer.settle();
+    yield* annealer.settle(until);
   }
   return start;
 }
@@ -69,15 +72,15 @@ export function* otherStarts(annealer: Annealer, firstPass: Solution): Work<Solu
   if (workspace.timetable.timedCount > stopCount / 2) {
     starts.push(yield* descendFrom(annealer, deadlineOrder(problem), FIRM_RATES));
   }
+  if (workspace.timetable.timedCount > 0) {
+    const order = yield* deadlinesFirst(annealer, firstPass, DEADLINES_FIRST_SHARE);
+    starts.push(yield* descendFrom(annealer, order, FIRM_RATES));
+  }
   for (let count = 0; count < RANDOM_STARTS && budget.used() < RANDOM_STARTS_UNTIL; count++) {
     const first = 1 + randomBelow(random, stopCount);
     const order = yield* nearestNeighbourOrder(problem, neighbours, first);
     if (count % 2 === 0) order.reverse();
     starts.push(yield* descendFrom(annealer, order, GENTLE_RATES));
-  }
-  if (!annealer.best || annealer.best.timetable.missedPositions().length > 0) {
-    const order = yield* deadlinesFirst(annealer, firstPass, RESCUE_SHARE);
-    starts.push(yield* descendFrom(annealer, order, FIRM_RATES));
   }
   return starts;
 }

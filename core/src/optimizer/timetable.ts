@@ -26,9 +26,9 @@ export class Timetable {
 
   /** By position: driving and jobs before arriving, and how many timed stops come earlier. */
   private readonly elapsed: Float64Array;
-  private readonly timedBefore: Int32Array;
+  private readonly timedBefore: Float64Array;
   /** By timed stop, in tour order. */
-  private readonly timedAt: Int32Array;
+  private readonly timedAt: Float64Array;
   private readonly opens: Float64Array;
   private readonly closes: Float64Array;
   private readonly arrivals: Float64Array;
@@ -36,8 +36,8 @@ export class Timetable {
   private readonly delays: Float64Array;
   private readonly penalties: Float64Array;
   private readonly warps: Float64Array;
-  /** All of the arrays above, for copying. */
-  private readonly state: Uint8Array;
+  /** The arrays above share this one, so that a timetable is copied in a single native call. */
+  private readonly state: Float64Array;
 
   private readonly isTimed: Uint8Array;
   /** The walk that prices a move: the node it is leaving, when, and the penalty so far. */
@@ -53,27 +53,26 @@ export class Timetable {
   ) {
     const { size, earliest, latest } = problem;
     this.isTimed = new Uint8Array(size);
-    let count = 0;
     for (let node = 1; node < size; node++) {
-      if (earliest[node]! > 0 || latest[node]! < Infinity) count += this.isTimed[node] = 1;
+      if (earliest[node]! > 0 || latest[node]! < Infinity) this.isTimed[node] = 1;
     }
-    this.timedCount = count;
-    const buffer = new ArrayBuffer(8 * (6 * (count + 1) + size) + 4 * (size + 1 + count));
-    const column = (index: number) => new Float64Array(buffer, 8 * index * (count + 1), count + 1);
-    this.opens = column(0);
-    this.closes = column(1);
-    this.arrivals = column(2);
-    this.delays = column(3);
-    this.penalties = column(4);
-    this.warps = column(5);
-    this.elapsed = new Float64Array(buffer, 48 * (count + 1), size);
-    this.timedBefore = new Int32Array(buffer, 48 * (count + 1) + 8 * size, size + 1);
-    this.timedAt = new Int32Array(buffer, 48 * (count + 1) + 12 * size + 4, count);
-    this.state = new Uint8Array(buffer);
+    this.timedCount = this.isTimed.reduce((count, flag) => count + flag);
+    const length = this.timedCount > 0 ? size + 1 : 0;
+    this.state = new Float64Array(9 * length);
+    const column = (index: number) => this.state.subarray(index * length, (index + 1) * length);
+    this.elapsed = column(0);
+    this.timedBefore = column(1);
+    this.timedAt = column(2);
+    this.opens = column(3);
+    this.closes = column(4);
+    this.arrivals = column(5);
+    this.delays = column(6);
+    this.penalties = column(7);
+    this.warps = column(8);
   }
 
   copyFrom(other: Timetable): void {
-    if (this.timedCount > 0) this.state.set(other.state);
+    this.state.set(other.state);
     this.warpRate = other.warpRate;
     this.penalty = other.penalty;
     this.warp = other.warp;
@@ -103,7 +102,7 @@ export class Timetable {
     }
     const shift = time - before;
     for (let position = resumed + 1; position <= last; position++) elapsed[position]! += shift;
-    for (const { timedCount } = this; rank < timedCount; rank++) arrivals[rank]! += shift;
+    for (; rank < this.timedCount; rank++) arrivals[rank]! += shift;
     this.updatePenalties(firstChanged);
   }
 

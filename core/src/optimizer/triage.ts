@@ -12,9 +12,9 @@ const TRIAGE_UNTIL = 0.8;
  * concedes those, so that the rest can be searched with warps again. Returns where to go on from.
  */
 export function* triage(annealer: Annealer, leastWarped: Solution): Work<Solution> {
-  yield* descendFrom(annealer, leastWarped.tour.order(), [Infinity]);
   const order = yield* deadlinesFirst(annealer, leastWarped, CORE_SHARE);
   yield* descendFrom(annealer, order, [Infinity]);
+  yield* descendFrom(annealer, leastWarped.tour.order(), [Infinity]);
   yield* annealer.anneal(annealer.best!.snapshot(), TRIAGE_UNTIL);
 
   const best = annealer.best!;
