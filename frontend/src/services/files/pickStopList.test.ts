@@ -6,6 +6,15 @@ const mockFile = { bytes: jest.fn(), delete: jest.fn() };
 jest.mock('expo-file-system', () => ({ File: jest.fn(() => mockFile) }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
+// A phone has no Buffer. With Node's, the decoder would mistake Expo's TextDecoder for a full one.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const decoder = jest.requireActual('@exodus/bytes/encoding.js');
+  globalThis.Buffer = Buffer;
+  return decoder;
+});
+
 function pick(name, bytes, size = bytes.length) {
   getDocumentAsync.mockResolvedValue({ assets: [{ name, size, uri: `file:///${name}` }] });
   mockFile.bytes.mockResolvedValue(Uint8Array.from(bytes));
