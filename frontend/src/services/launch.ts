@@ -50,8 +50,16 @@ export async function launchApp() {
 
   // Timers stop in the background, so don't leave a save waiting for one.
   const leaving = AppState.addEventListener('change', () => void persistor.flush());
+  // Nor a sign-in or sign-out, which would otherwise wait for a whole new screen to render.
+  let { user } = store.getState().session;
+  const stopWatchingUser = store.subscribe(() => {
+    if (user === store.getState().session.user) return;
+    ({ user } = store.getState().session);
+    void persistor.flush();
+  });
   const stops = [
     () => leaving.remove(),
+    stopWatchingUser,
     watchConnection((online) => store.dispatch(connectionChanged(online))),
     followRegion(store),
     startPlanning(store),
