@@ -26,7 +26,7 @@ export async function createScratchDatabase(serverUrl: string) {
 }
 
 /** Loading a copy of an empty database takes a third of the time that creating one does. */
-export async function emptyDataDir(): Promise<Blob> {
+async function emptyDataDir(): Promise<Blob> {
   const cache = new URL('../../.cache/', import.meta.url);
   const version = manifest.dependencies['@electric-sql/pglite'].replace('^', '');
   const file = new URL(`empty-pglite-${version}.tar`, cache);

@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { OperatorError } from '../config/operatorError';
 import type { Database } from './database';
 
-export const MIGRATIONS = new URL('../../migrations/', import.meta.url);
+const MIGRATIONS = new URL('../../migrations/', import.meta.url);
 
 /** Applies the missing migrations, all or none. Backends that start together take turns. */
 export async function migrate(db: Database): Promise<void> {
