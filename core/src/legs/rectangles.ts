@@ -7,8 +7,8 @@ export interface Fan {
   targets: Spot[];
 }
 
-/** A quarter of what the backend takes: a reply then fits a weak signal, and parses in a frame. */
-export const PAIRS_PER_CALL = 2000;
+/** Far below what the backend takes: a reply then fits a weak signal, and parses in a frame. */
+export const PAIRS_PER_CALL = 1000;
 
 /**
  * Covers the fans with rectangles, joining neighbours in the list. A rectangle holds pairs that
