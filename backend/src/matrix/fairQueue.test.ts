@@ -1,12 +1,19 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { FairQueue } from './fairQueue';
 
-it('serves a newcomer after one more task of a long backlog', async () => {
+it('shares out time, so that short tasks pass a backlog of long ones', async () => {
+  let now = 0;
+  const clock = vi.spyOn(performance, 'now').mockImplementation(() => now);
   const queue = new FairQueue(1);
   const order = [];
-  const ask = (account) => queue.run(account, async () => order.push(account));
-  await Promise.all([...'aaaaabc'].map(ask));
-  expect(order.join('')).toBe('aabcaaa');
+  const ask = (account) =>
+    queue.run(account, async () => {
+      order.push(account);
+      now += account === 'a' ? 100 : 30;
+    });
+  await Promise.all([...'aaaabbbbbc'].map(ask));
+  clock.mockRestore();
+  expect(order.join('')).toBe('abcbbbabaa');
 });
 
 it('runs no more than its limit at once, and outlives failures', async () => {

@@ -127,6 +127,8 @@ async function fill(
 ) {
   const reply = await actor.matrix({
     costing: 'auto',
+    // Or the two-way search would keep to main roads, and disagree with the outward one.
+    costing_options: { auto: { disable_hierarchy_pruning: true } },
     verbose: false,
     sources: from,
     targets: to,

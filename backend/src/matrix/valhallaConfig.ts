@@ -79,6 +79,12 @@ export function valhallaConfig(dir: string, algorithm: MatrixAlgorithm = 'timedi
       max_reserved_labels_count_bidir_dijkstras: 20_000,
     },
     meili: unusedMapMatching,
-    service_limits: { auto: limits, max_reachability: 100, max_radius: 200, ...unusedLimits },
+    service_limits: {
+      auto: limits,
+      max_reachability: 100,
+      max_radius: 200,
+      max_distance_disable_hierarchy_culling: 50_000,
+      ...unusedLimits,
+    },
   };
 }
