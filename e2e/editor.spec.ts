@@ -12,7 +12,7 @@ test('check 2: each added address takes its place in the order, with an ETA afte
   await driver.newRoute('Morning round', DEPOT);
   for (const [index, address] of addresses.entries()) {
     await driver.addStop(address);
-    await expect(driver.byId('added-row')).toContainText(address);
+    await expect(driver.byId('spotlit-row')).toContainText(address);
     await expect(driver.rows()).toHaveCount(index + 1);
     await expect(driver.field('Add a stop')).toBeFocused();
     await expect(driver.field('Add a stop')).toHaveValue('');

@@ -24,7 +24,7 @@ for (const [width, height] of [
       'Window start': '7:00',
       'Window end': '7:30',
     });
-    await expect(driver.byId('added-row')).toBeHidden();
+    await expect(driver.byId('spotlit-row')).toBeHidden();
     await check('editor');
     await driver.byId('sheet-handle').click();
     await expect(driver.byId('sheet-handle')).toHaveAttribute('aria-expanded', 'true');

@@ -6,7 +6,7 @@ const onPlatform = (platform) => ({
   setupFiles: ['<rootDir>/testing/setup.js'],
   // These ship only as ES modules or as untranspiled source.
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@rneui|@sentry|@reduxjs|@exodus|@turf|point-in-polygon-hao|robust-predicates|immer|react-redux|uuid))',
+    '/node_modules/(?!(.*react-native|expo|@expo|@react-navigation|@rneui|@sentry|@reduxjs|@exodus|@turf|point-in-polygon-hao|robust-predicates|immer|react-redux|uuid|saxen))',
   ],
 });
 

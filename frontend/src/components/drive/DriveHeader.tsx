@@ -10,6 +10,7 @@ export function DriveHeader({ route, table }: { route: Route; table: Timetable }
   const navigation = useNavigation();
   const { finished, pending, finishAt, estimated } = table;
   const total = finished.length + pending.length;
+  const allDone = finished.every((visit) => visit.status === 'done');
   const underWay = pending.length > 0;
   return (
     <View style={styles.header}>
@@ -27,7 +28,7 @@ export function DriveHeader({ route, table }: { route: Route; table: Timetable }
       <View style={styles.progress}>
         <View style={[layout.row, styles.figures]}>
           <Txt kind="label" style={layout.fill}>
-            {finished.length} of {total} done
+            {finished.length} of {total} {allDone ? 'done' : 'finished'}
           </Txt>
           {underWay && estimated && <Pill compact tone="caution" label="estimated" />}
           {underWay && finishAt !== null && <Txt kind="note">Ends {showEta(finishAt, route)}</Txt>}

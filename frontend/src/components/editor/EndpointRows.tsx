@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
-import { showClockTime, showDay, showEta } from '@/src/services/device/locale';
+import { showClockTime, showDay, showEta, showTime } from '@/src/services/device/locale';
 import { useAppDispatch } from '@/src/store/hooks';
 import { saveSettings } from '@/src/store/routeSettings';
 import { PlacePicker } from '../search/PlacePicker';
@@ -12,7 +12,13 @@ import { ItineraryRow } from '../stops/ItineraryRow';
 import { NumberDisc } from '../stops/NumberDisc';
 import { splitAddress } from '../stops/splitAddress';
 
-export const StartRow = memo(function StartRow({ route, near }: { route: Route; near?: Point }) {
+interface StartProps {
+  route: Route;
+  startedAt: number | undefined;
+  near: Point | undefined;
+}
+
+export const StartRow = memo(function StartRow({ route, startedAt, near }: StartProps) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const [picking, setPicking] = useState(false);
@@ -22,7 +28,7 @@ export const StartRow = memo(function StartRow({ route, near }: { route: Route; 
         marker={<NumberDisc icon="home" tone="notice" />}
         title={splitAddress(route.start.address)[0]}
         detail={`Start · ${showDay(route.date)}`}
-        time={showClockTime(route.startTime)}
+        time={startedAt ? showTime(startedAt, route.timeZone) : showClockTime(route.startTime)}
         trailing={<HandleGap />}
         onPress={() => navigation.navigate('RouteSettings', { routeId: route.id })}
       />

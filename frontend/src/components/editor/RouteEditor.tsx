@@ -1,5 +1,6 @@
 import type { Point, RouteDoc } from '@multistop/core/model';
 import { placeAt, routeStatus, type StopDraft } from '@multistop/core/route';
+import type { Visit } from '@multistop/core/schedule';
 import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { routeStatusLooks } from '@/constants/statusLooks';
 import { useTimetable } from '@/src/hooks/useTimetable';
@@ -10,10 +11,11 @@ import { addStopsToRoute } from '@/src/store/planRoute';
 
 import { BarHeader, NoticeToast, Pill, Screen } from '../ui';
 import { EditorMap } from './EditorMap';
-import { JustAdded } from './JustAdded';
+
 import { MapSheet } from './MapSheet';
 import { OptimizeToast } from './OptimizeToast';
 import { RouteSummary } from './RouteSummary';
+import { SpotlitStop } from './SpotlitStop';
 import { StartButton } from './StartButton';
 import { StopList, type StopListHandle } from './StopList';
 import { StopSearch } from './StopSearch';
@@ -24,9 +26,13 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
   const dispatch = useAppDispatch();
   const { table, territory } = useTimetable(doc);
   const list = useRef<StopListHandle>(null);
-  const [selectedId, setSelectedId] = useState<string>();
-  const [addedId, setAddedId] = useState<string>();
-  const added = table.pending.find((visit) => visit.stop.id === addedId);
+  const [selection, setSelection] = useState({ id: '', added: false, count: 0 });
+  const select = useCallback(
+    (id: string, added: boolean) => setSelection(({ count }) => ({ id, added, count: count + 1 })),
+    [],
+  );
+  const isSelected = (visit: Visit) => visit.stop.id === selection.id;
+  const selected = table.pending.find(isSelected) ?? table.finished.find(isSelected);
   const [searches, setSearches] = useState(0);
 
   const add = useCallback(
@@ -34,25 +40,27 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
       const result = dispatch(addStopsToRoute(route.id, [draft]));
       if ('refused' in result) return;
       tick();
-      setAddedId(result.ids[0]);
-      setSelectedId(result.ids[0]);
+      select(result.ids[0] ?? '', true);
       if (searched) setSearches((count) => count + 1);
     },
-    [dispatch, route.id],
+    [dispatch, route.id, select],
   );
   const dropPin = useCallback((point: Point) => add(placeAt(point), false), [add]);
-  const selectPin = useCallback((id: string) => {
-    setSelectedId(id);
-    list.current?.scrollToStop(id);
-  }, []);
+  const selectPin = useCallback(
+    (id: string) => {
+      select(id, false);
+      list.current?.scrollToStop(id);
+    },
+    [select],
+  );
 
-  // A tap never waits for the map, and adding a stop doesn't wait for the list either.
+  // A tap never waits for the map, and a newly selected stop doesn't wait for the list either.
   const now = useMemo(
-    () => ({ doc, table, selectedId, addedId, searches }),
-    [doc, table, selectedId, addedId, searches],
+    () => ({ doc, table, selection, searches }),
+    [doc, table, selection, searches],
   );
   const later = useDeferredValue(now);
-  const listed = later.addedId === addedId ? now : later;
+  const listed = later.selection === selection ? now : later;
 
   return (
     <Screen
@@ -70,7 +78,14 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
         onAdd={add}
         notices={
           <>
-            {added && <JustAdded key={addedId} visit={added} route={route} />}
+            {selected && (
+              <SpotlitStop
+                key={selection.count}
+                visit={selected}
+                route={route}
+                added={selection.added}
+              />
+            )}
             <OptimizeToast routeId={route.id} />
             <NoticeToast />
           </>
@@ -84,7 +99,7 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
               table={later.table}
               territory={territory}
               highlightedId={
-                later.selectedId ?? (doc.drive ? later.table.pending[0]?.stop.id : undefined)
+                later.selection.id || (doc.drive ? later.table.pending[0]?.stop.id : undefined)
               }
               additions={later.searches}
               onPinPress={selectPin}
@@ -97,7 +112,7 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
             ref={list}
             doc={listed.doc}
             table={listed.table}
-            selectedId={listed.selectedId}
+            selectedId={listed.selection.id}
           />
         </MapSheet>
       </StopSearch>

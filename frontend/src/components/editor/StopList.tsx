@@ -24,7 +24,7 @@ export interface StopListHandle {
 interface Props {
   doc: RouteDoc;
   table: Timetable;
-  selectedId: string | undefined;
+  selectedId: string;
   ref: Ref<StopListHandle>;
 }
 
@@ -92,7 +92,11 @@ export const StopList = memo(function StopList({ doc, table, selectedId, ref }: 
         ListHeaderComponent={
           <>
             <RouteBanners route={route} table={table} onShow={scrollToStop} />
-            <StartRow route={route} near={table.pending[0]?.stop} />
+            <StartRow
+              route={route}
+              startedAt={doc.drive?.startedAt}
+              near={table.pending[0]?.stop}
+            />
             <FinishedGroup route={route} visits={table.finished} onOpen={open} />
           </>
         }

@@ -9,28 +9,39 @@ import { VisitRow } from '../stops/VisitRow';
 
 const SHOWN_MS = 5000;
 
+interface Props {
+  visit: Visit;
+  route: Route;
+  /** It was just added; otherwise its pin was tapped. */
+  added: boolean;
+}
+
 /**
- * A new stop's row, under the search field for a moment. Its place in the list is usually behind
- * the keyboard or far down, and scrolling there would move the list under the driver.
+ * A stop's row, under the search field for a moment, since its place in the list is usually behind
+ * the keyboard or far down.
  */
-export function JustAdded({ visit, route }: { visit: Visit; route: Route }) {
+export function SpotlitStop({ visit, route, added }: Props) {
   const navigation = useNavigation();
   const [shown, setShown] = useState(true);
   const { id: stopId, address } = visit.stop;
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`Added ${splitAddress(address)[0]}`);
+    if (added) AccessibilityInfo.announceForAccessibility(`Added ${splitAddress(address)[0]}`);
     const timer = setTimeout(() => setShown(false), SHOWN_MS);
     return () => clearTimeout(timer);
-  }, [address]);
+  }, [added, address]);
   if (!shown) return null;
   return (
     <View role="status" style={styles.card}>
       <VisitRow
         highlighted
-        testID="added-row"
+        testID="spotlit-row"
         visit={visit}
         route={route}
-        detail="Added. Tap for a window or notes."
+        {...(added && {
+          detail: route.autoOptimize
+            ? 'Added. Tap for a window or notes.'
+            : 'Added last: auto-optimize is off.',
+        })}
         onPress={() => {
           setShown(false);
           navigation.navigate('StopDetail', { routeId: route.id, stopId });
