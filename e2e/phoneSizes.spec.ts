@@ -34,8 +34,8 @@ for (const [width, height] of [
     await driver.field('Add a stop').fill('12 m');
     await expect(driver.byId('search-results')).toContainText('Maple');
     await check('search');
-    await driver.tap('Clear search');
-    await driver.rows().first().click();
+    await driver.field('Add a stop').fill('wedding');
+    await driver.byId('label-match').click();
     await check('stop');
     await driver.tap('Back');
     await driver.tap('Settings');

@@ -166,3 +166,18 @@ it('keeps a typed flat, or a house number that the map lacks, with the stop', ()
   expect(rules.draftFromSearch(house, '100-33 199th St Apt 4B').notes).toBe('Apt 4B');
   expect(rules.draftFromSearch(house, '100-33 199th St').notes).toBe('');
 });
+
+it('names a copy apart from a route of the same day', () => {
+  expect(rules.duplicateRoute(three(), SURROUNDINGS).route.name).toBe('Monday (copy)');
+});
+
+it('finds stops by label, the closest first', () => {
+  const doc = sampleRoute(
+    ['Parcel 77', 'Parcel 7', 'Flowers'].map((label) => ({ ...minutesAway(1), label })),
+  );
+  expect(rules.stopsLabelled(doc, 'parcel 7').map((stop) => stop.label)).toEqual([
+    'Parcel 7',
+    'Parcel 77',
+  ]);
+  expect(rules.stopsLabelled(doc, '7')).toEqual([]);
+});

@@ -48,7 +48,10 @@ export function createRoute(name: string, around: Surroundings, previous?: Route
 }
 
 export function duplicateRoute(doc: RouteDoc, around: Surroundings): RouteDoc {
-  const route = { ...doc.route, ...freshIdentity(around) };
+  // On the same day, nothing else would tell the two apart.
+  const name =
+    doc.route.date === around.today ? `${doc.route.name.slice(0, 53)} (copy)` : doc.route.name;
+  const route = { ...doc.route, ...freshIdentity(around), name };
   const stops = orderedStops(doc).map((stop) => ({
     ...stop,
     id: around.newId(),

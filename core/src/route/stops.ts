@@ -58,3 +58,15 @@ export function editStop(doc: RouteDoc, stopId: string, changes: Partial<StopDet
   requireUnlocked(doc);
   return outdateOrder(saved);
 }
+
+/** Shorter text is more likely the beginning of an address. */
+const SHORTEST_LABEL_SEARCH = 3;
+
+/** The stops whose label holds `text`, closest match first. */
+export function stopsLabelled(doc: RouteDoc, text: string): Stop[] {
+  const wanted = text.trim().toLowerCase();
+  if (wanted.length < SHORTEST_LABEL_SEARCH) return [];
+  return orderedStops(doc)
+    .filter((stop) => stop.label.toLowerCase().includes(wanted))
+    .sort((a, b) => a.label.length - b.label.length);
+}

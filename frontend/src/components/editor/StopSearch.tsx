@@ -12,6 +12,7 @@ import { SearchField } from '../search/SearchField';
 import { SearchResults } from '../search/SearchResults';
 import { useLocate } from '../search/useLocate';
 import { IconButton, layout } from '../ui';
+import { LabelMatches } from './LabelMatches';
 
 interface Props {
   doc: RouteDoc;
@@ -71,6 +72,7 @@ export function StopSearch({ doc, onAdd, children, notices }: Props) {
             style={styles.results}
             contentContainerStyle={{ paddingBottom: keyboardHeight }}
           >
+            <LabelMatches doc={doc} text={text} onOpen={() => setText('')} />
             <SearchResults
               search={search}
               icon="add-circle-outline"

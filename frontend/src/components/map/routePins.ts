@@ -8,9 +8,9 @@ const ENDING_MARKS: Partial<Record<OutcomeStatus, string>> = { done: '✓', fail
 
 /** A route's pins, those that matter most first. `highlightedId` is the current or chosen stop. */
 export function routePins(route: Route, table: Timetable, highlightedId?: string): MapPin[] {
-  const pinOf = ({ stop: { id, lat, lon }, number, status }: Visit): MapPin => {
+  const pinOf = ({ stop: { id, lat, lon }, number, status, lateMin }: Visit): MapPin => {
     const prominent = id === highlightedId;
-    const tone = prominent ? 'current' : outcomeLooks[status].tone;
+    const tone = prominent ? 'current' : lateMin > 0 ? 'failed' : outcomeLooks[status].tone;
     return { id, lat, lon, label: ENDING_MARKS[status] ?? String(number), tone, prominent };
   };
   const end = route.returnToStart ? null : route.end;

@@ -23,7 +23,7 @@ export function boundsAround(points: Point[]): Bounds | undefined {
   const width = Math.max(east - west, MIN_SPAN);
   const [lat, lon] = [(south + north) / 2, (west + east) / 2];
   return {
-    south: lat - height * 0.56,
+    south: lat - height * 0.62,
     north: lat + height * 0.85,
     west: lon - width * 0.62,
     east: lon + width * 0.62,
