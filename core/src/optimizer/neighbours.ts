@@ -8,7 +8,7 @@ export const ALL_PAIRS_LIMIT = 300;
 export const NEAREST_PRICED = 16;
 
 /** Long lists reach out of a cluster to the next one, but a long route has no time for them. */
-const LIST_LENGTH = { short: 40, long: 10 };
+const LIST_LENGTH = { short: 40, long: 8 };
 const LONG_ROUTE = 600;
 const WAIT_WEIGHT = 0.2;
 
