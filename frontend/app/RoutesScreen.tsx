@@ -11,13 +11,13 @@ import { BlankSlate, Button, Screen, TabHeader } from '@/src/components/ui';
 import { showCount } from '@/src/services/device/locale';
 import { useAppDispatch, useAppSelector } from '@/src/store/hooks';
 import { noticeShown } from '@/src/store/notice';
-import { copyRoute, newRoute, removeRoute, selectRoutes } from '@/src/store/routes';
+import { copyRoute, newRoute, removeRoute, selectRoutesToList } from '@/src/store/routes';
 
 export function RoutesScreen() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const focused = useIsFocused();
-  const docs = useAppSelector(selectRoutes, (before, after) => !focused || before === after);
+  const docs = useAppSelector(selectRoutesToList, (before, after) => !focused || before === after);
   const [naming, setNaming] = useState(false);
   const [chosen, setChosen] = useState<{ doc: RouteDoc; deleting: boolean } | null>(null);
 

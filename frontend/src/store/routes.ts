@@ -4,6 +4,7 @@ import {
   duplicateRoute,
   EditRefused,
   fixNumbers,
+  routeStatus,
   type Surroundings,
 } from '@multistop/core/route';
 import { dateAt } from '@multistop/core/schedule';
@@ -18,7 +19,7 @@ import type { AppThunk, RootState } from './types';
 export const selectRoute = (state: RootState, id: string): RouteDoc | undefined =>
   state.replica.routes[id];
 
-const territoryOf = ({ territories }: Replica, doc: RouteDoc | undefined) =>
+const territoryOf = ({ territories }: Pick<Replica, 'territories'>, doc: RouteDoc | undefined) =>
   doc?.route.territoryId ? territories[doc.route.territoryId] : undefined;
 
 export const selectTerritoryOf = (state: RootState, routeId: string): Territory | undefined =>
@@ -31,6 +32,19 @@ export const selectRoutes = createSelector(
     Object.values(routes).sort(({ route: a }, { route: b }) =>
       a.date === b.date ? b.createdAt - a.createdAt : a.date < b.date ? 1 : -1,
     ),
+);
+
+/** The route that was started last comes first while it is under way. */
+export const selectRoutesToList = createSelector(
+  selectRoutes,
+  (state: RootState) => state.replica.territories,
+  (docs, territories) => {
+    const startOf = (doc: RouteDoc) => doc.drive?.startedAt ?? 0;
+    const [latest] = [...docs].sort((a, b) => startOf(b) - startOf(a));
+    const underWay =
+      latest && routeStatus(latest, territoryOf({ territories }, latest)) === 'in_progress';
+    return underWay ? [latest, ...docs.filter((doc) => doc !== latest)] : docs;
+  },
 );
 
 export type RouteEdit = (doc: RouteDoc, territory: Territory | undefined, now: number) => RouteDoc;

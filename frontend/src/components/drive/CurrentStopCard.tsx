@@ -56,7 +56,7 @@ export function CurrentStopCard({ visit, route, settled, onOpen, onSkip }: Props
         </View>
         <View style={styles.window}>
           <Txt kind="caption">Window</Txt>
-          <Txt kind="button">{showWindow(stop) ?? 'Any time'}</Txt>
+          <Txt kind="button">{showWindow(stop, route) ?? 'Any time'}</Txt>
         </View>
         <Button
           look="outlined"

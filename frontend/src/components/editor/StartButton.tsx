@@ -1,6 +1,6 @@
 import type { RouteDoc } from '@multistop/core/model';
 import { changeSettings, startDrive } from '@multistop/core/route';
-import { dateToMoveTo } from '@multistop/core/schedule';
+import { dateAt, dateToMoveTo } from '@multistop/core/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { showClockTime, showDay } from '@/src/services/device/locale';
@@ -12,10 +12,10 @@ export function StartButton({ doc, hasPending }: { doc: RouteDoc; hasPending: bo
   const { route } = doc;
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [offeredDate, setOfferedDate] = useState<string | null>(null);
+  const [offer, setOffer] = useState<{ date: string; isToday: boolean } | null>(null);
 
   function start(date: string) {
-    setOfferedDate(null);
+    setOffer(null);
     const result = dispatch(
       editRoute(route.id, (current, territory, now) =>
         startDrive(changeSettings(current, { date }), territory, now),
@@ -25,8 +25,9 @@ export function StartButton({ doc, hasPending }: { doc: RouteDoc; hasPending: bo
   }
 
   function press() {
-    const date = doc.drive ? null : dateToMoveTo(route, Date.now());
-    if (date) setOfferedDate(date);
+    const now = Date.now();
+    const date = doc.drive ? null : dateToMoveTo(route, now);
+    if (date) setOffer({ date, isToday: date === dateAt(now, route.timeZone) });
     else start(route.date);
   }
 
@@ -39,13 +40,16 @@ export function StartButton({ doc, hasPending }: { doc: RouteDoc; hasPending: bo
         disabled={!hasPending}
         onPress={press}
       />
-      {offeredDate && (
-        <ModalSheet title="Drive this route today?" onClose={() => setOfferedDate(null)}>
+      {offer && (
+        <ModalSheet title="Drive this route now?" onClose={() => setOffer(null)}>
           <Txt>
             It is planned for {showDay(route.date)} at {showClockTime(route.startTime)}. Moving it
             moves its time windows too.
           </Txt>
-          <Button title="Move to today" onPress={() => start(offeredDate)} />
+          <Button
+            title={offer.isToday ? 'Move to today' : 'Move to last night'}
+            onPress={() => start(offer.date)}
+          />
           <Button look="outlined" title="Keep its date" onPress={() => start(route.date)} />
         </ModalSheet>
       )}

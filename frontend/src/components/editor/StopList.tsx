@@ -35,6 +35,8 @@ export const StopList = memo(function StopList({ doc, table, selectedId, ref }: 
   const navigation = useNavigation();
   const list = useRef<FlatList<Visit>>(null);
   const { shown, remaining, reveal, showMore } = usePages(table.pending);
+  const aiming = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const stopAiming = () => clearTimeout(aiming.current);
   const hold = useReorderHold(routeId);
   const demoHint = useDemoHint();
   const isEmpty = table.pending.length + table.finished.length + table.setAside.length === 0;
@@ -47,6 +49,7 @@ export const StopList = memo(function StopList({ doc, table, selectedId, ref }: 
   function scrollToStop(stopId: string) {
     const index = table.pending.findIndex((visit) => visit.stop.id === stopId);
     if (index === -1) return;
+    stopAiming();
     reveal(index);
     requestAnimationFrame(() => scrollTo(index));
   }
@@ -62,7 +65,7 @@ export const StopList = memo(function StopList({ doc, table, selectedId, ref }: 
   );
 
   return (
-    <View style={layout.fill} {...hold}>
+    <View style={layout.fill} {...hold} onPointerDown={stopAiming} onTouchMove={stopAiming}>
       <ReorderableList
         ref={list}
         data={shown}
@@ -77,7 +80,7 @@ export const StopList = memo(function StopList({ doc, table, selectedId, ref }: 
         // A row that was never drawn has no position yet: get near it, then aim again.
         onScrollToIndexFailed={({ index, averageItemLength }) => {
           list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
-          setTimeout(() => scrollTo(index), 100);
+          aiming.current = setTimeout(() => scrollTo(index), 100);
         }}
         renderItem={({ item, index }) => (
           <DraggableStop

@@ -22,7 +22,7 @@ export function VisitRow({ visit, route, current, ...rest }: Props) {
       marker={<NumberDisc number={visit.number} tone={tone} />}
       title={title}
       detail={detail}
-      flags={flagsOf(visit)}
+      flags={flagsOf(visit, route)}
       time={timeOf(visit, route)}
       timeNote={timeNoteOf(visit, route)}
       late={visit.lateMin > 0}

@@ -42,8 +42,8 @@ export function warningsOf({ stop, lateMin, outside }: Visit): Flag[] {
   return warnings;
 }
 
-export function flagsOf(visit: Visit): Flag[] {
+export function flagsOf(visit: Visit, route: Route): Flag[] {
   if (visit.status !== 'pending') return [outcomeLooks[visit.status]];
-  const window = showWindow(visit.stop);
+  const window = showWindow(visit.stop, route);
   return [...warningsOf(visit), ...(window ? [{ label: window, tone: 'notice' as const }] : [])];
 }

@@ -72,5 +72,8 @@ it.each([
   ['2027-03-28T23:00:00Z', '+2 days'],
 ])('counts the days to %s across a clock change', (time, days) => {
   const route = { date: '2027-03-27', timeZone: 'Europe/London' };
+  jest.useFakeTimers({ now: new Date('2027-03-27T20:00Z') });
   expect(showDaysLater(Date.parse(time), route)).toBe(days);
+  jest.setSystemTime(Date.parse(time) + 59_000);
+  expect(showDaysLater(Date.parse(time), route)).toBe('');
 });

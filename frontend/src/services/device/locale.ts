@@ -44,21 +44,28 @@ export const showTime = (instant: number, timeZone = phoneTimeZone()) =>
 export const showEta = (instant: number, route: Route) =>
   timeFormat(roundUpToMinute(instant), route.timeZone);
 
-/** "+1 day" when an ETA, as shown, falls after the route's date; otherwise empty. */
-export function showDaysLater(instant: number, route: Route): string {
-  const shown = roundUpToMinute(instant);
+/** How many of the route's midnights an instant has passed. */
+function daysInto(route: Route, instant: number): number {
   // Within one of the count whatever the clock changes, and the next midnight settles which.
-  const about = Math.round((shown - instantOf(route, 0)) / (MINUTES_PER_DAY * MINUTE_MS));
-  const days = shown >= instantOf(route, about * MINUTES_PER_DAY) ? about : about - 1;
+  const about = Math.round((instant - instantOf(route, 0)) / (MINUTES_PER_DAY * MINUTE_MS));
+  return Math.max(0, instant >= instantOf(route, about * MINUTES_PER_DAY) ? about : about - 1);
+}
+
+/** "+1 day" for an ETA after the route's date, until that day has come; otherwise empty. */
+export function showDaysLater(instant: number, route: Route): string {
+  const days = daysInto(route, roundUpToMinute(instant)) - daysInto(route, Date.now());
   return days > 0 ? `+${showCount(days, 'day')}` : '';
 }
 
 export const showClockTime = (minutes: number) => timeFormat(minutes * MINUTE_MS, 'UTC');
 
-export function showWindow({ windowStart, windowEnd }: TimeWindow): string | null {
+/** With its `route`, a window loses its "+1 day" once that day has come. */
+export function showWindow({ windowStart, windowEnd }: TimeWindow, route?: Route): string | null {
   // A narrow cell may break the line between the two times, but not inside one.
   const unbroken = (time: number) => showClockTime(time).replace(' ', '\u00a0');
-  const show = (time: number) => unbroken(time) + (isNextDay(time) ? ' +1 day' : '');
+  const show = (time: number) =>
+    unbroken(time) +
+    (isNextDay(time) && !(route && daysInto(route, Date.now()) > 0) ? ' +1 day' : '');
   if (windowStart === null) return windowEnd === null ? null : `By ${show(windowEnd)}`;
   if (windowEnd === null) return `From ${show(windowStart)}`;
   return `${unbroken(windowStart)} – ${show(windowEnd)}`;
