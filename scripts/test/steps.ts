@@ -18,9 +18,9 @@ async function backendOnPostgres(shell: Shell) {
 /** These share the cores, one each. The longest come first, so that none is left running alone. */
 export const SIDE_BY_SIDE: Record<string, Step> = {
   unit: (shell) => shell('vitest run --maxWorkers=1', { env: { TEST_DATABASE_URL: '' } }),
+  app: (shell) => shell('npm test -w frontend -- --runInBand'),
   bundles: bundleForPhones,
   postgres: backendOnPostgres,
-  app: (shell) => shell('npm test -w frontend -- --runInBand'),
   web: (shell) => shell('node bin/multistop.js build'),
   lint: (shell) => shell('eslint . --max-warnings 0'),
   types: (shell) => shell('tsc -p core && tsc -p backend && tsc -p frontend && tsc -p .'),
