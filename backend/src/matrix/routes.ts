@@ -17,9 +17,13 @@ export const matrixRoutes: FeaturePlugin<{ db: Database; geography: Geography }>
   const options = { schema: { body: matrixRequestSchema }, bodyLimit: BODY_LIMIT };
   app.post('/matrix', options, async ({ body, userId }, reply) => {
     const gone = new AbortController();
-    reply.raw.once('close', () => gone.abort(new HttpError(408, 'cancelled', 'The caller left.')));
+    const giveUp = () => gone.abort(new HttpError(408, 'cancelled', 'The caller left.'));
+    reply.raw.once('close', giveUp);
     const [rows, columns] = [body.sources.length, body.targets.length];
     await spend(db, PAIRS, userId, Math.max(rows * columns, rows + columns, LEAST_PAIRS_CHARGED));
-    return { legs: await geography.matrix(body, { account: userId, signal: gone.signal }) };
+    const legs = await geography.matrix(body, { account: userId, signal: gone.signal });
+    // Compressing a large reply takes all the listeners that Node allows without a warning.
+    reply.raw.off('close', giveUp);
+    return { legs };
   });
 };
