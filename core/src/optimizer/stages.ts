@@ -42,13 +42,14 @@ export function* runStages(
 
   const doors = yield* groupByDoor(parcels);
   const neighbours = yield* findNeighbours(doors.problem);
-  const cached = { ...doors.problem, travel: cachedTravel(doors.problem) };
-  yield;
-  const nearest = yield* nearestNeighbourOrder(cached, neighbours);
+  const nearest = yield* nearestNeighbourOrder(doors.problem, neighbours);
   yield;
   incumbent.offer(doors.toParcels(nearest));
   yield;
-  const problem = withoutIdleDeadlines(cached, nearest);
+  const problem = {
+    ...withoutIdleDeadlines(doors.problem, nearest),
+    travel: cachedTravel(doors.problem),
+  };
   yield;
   const workspace = new Workspace(problem, neighbours);
   workspace.concede(lostStops(problem));
