@@ -66,5 +66,7 @@ it('thins 2,000 pins to what fits, keeping the prominent one numbered', () => {
   const view = { south: 0, west: 0, north: 1, east: 1, width: 390, height: 250 };
   const { numbered, dots } = thinPins(pins, view);
   expect(numbered).toEqual(expect.arrayContaining([pins[0], pins[1999]]));
-  expect(numbered.length + dots.length).toBeLessThan(600);
+  // At most one number to 27 points each way, and one dot to 14.
+  expect(numbered.length).toBeLessThanOrEqual(15 * 10 + 1);
+  expect(dots.length).toBeLessThanOrEqual(28 * 18);
 });
