@@ -1,9 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import { keepTokens } from '@/src/api/tokens';
-import { keyValue } from '@/src/services/storage/keyValue';
-import { openStore } from '@/src/store/openStore';
-import { signedIn } from '@/src/store/session';
+
 import { App } from './App';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -21,6 +19,19 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
+const signInAs = (n) =>
+  keepTokens({
+    token: 'token',
+    refreshToken: 'refresh',
+    user: {
+      id: `00000000-0000-4000-8000-00000000000${n}`,
+      email: 'driver@example.com',
+      plan: 'free',
+      proExpiresAt: null,
+      createdAt: '2027-01-01T00:00:00Z',
+    },
+  });
+
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 async function tap(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -33,10 +44,7 @@ async function pick(field, coordinates) {
 
 it('plans and drives a route with no backend, and reopens on the current stop', async () => {
   jest.useFakeTimers({ now: new Date('2027-03-01T08:00Z') });
-  const { store, persistor } = await openStore(keyValue);
-  store.dispatch(signedIn({ id: 'driver', email: 'driver@example.com', plan: 'free' }));
-  await persistor.flush();
-  await keepTokens({ token: 'token', refreshToken: 'refresh' });
+  await signInAs(1);
 
   render(<App />);
   await wait(600);
@@ -56,4 +64,11 @@ it('plans and drives a route with no backend, and reopens on the current stop', 
   expect(screen.getByTestId('current-stop')).toHaveTextContent(/51.52000/);
   await tap('Done');
   expect(screen.getByText('Route completed')).toBeOnTheScreen();
+
+  // As if killed between saving another account's tokens and clearing the phone.
+  await signInAs(2);
+  render(<App />);
+  await wait(600);
+  await wait(600);
+  expect(screen.getByText('Create your first route')).toBeOnTheScreen();
 });

@@ -1,10 +1,10 @@
-import { sessionSchema } from '@multistop/core/model';
-import type { z } from 'zod';
+import { sessionSchema, type Session } from '@multistop/core/model';
 import { secrets } from '@/src/services/storage/secrets';
 
 const KEY = 'tokens';
-const tokensSchema = sessionSchema.pick({ token: true, refreshToken: true });
-export type Tokens = z.infer<typeof tokensSchema>;
+
+/** Kept with the user whom they belong to, in one write. */
+export type Tokens = Session;
 
 let current: Tokens | null = null;
 
@@ -12,12 +12,12 @@ export const currentTokens = () => current;
 
 export async function loadTokens(): Promise<void> {
   const text = await secrets.get(KEY);
-  current = text ? tokensSchema.parse(JSON.parse(text)) : null;
+  current = text ? sessionSchema.parse(JSON.parse(text)) : null;
 }
 
-export function keepTokens({ token, refreshToken }: Tokens): Promise<void> {
-  current = { token, refreshToken };
-  return secrets.set(KEY, JSON.stringify(current));
+export function keepTokens(tokens: Tokens): Promise<void> {
+  current = tokens;
+  return secrets.set(KEY, JSON.stringify(tokens));
 }
 
 export function dropTokens(): Promise<void> {

@@ -2,7 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { AppState } from 'react-native';
 import { onSessionEnded } from '@/src/api/client';
 import { fetchRegion } from '@/src/api/geography';
-import { currentTokens, dropTokens, loadTokens } from '@/src/api/tokens';
+import { dropTokens, loadTokens } from '@/src/api/tokens';
+import { followTokens } from '@/src/store/account';
 import { connectionChanged } from '@/src/store/device';
 import { openStore } from '@/src/store/openStore';
 import { regionLoaded, sessionRefused } from '@/src/store/session';
@@ -41,8 +42,7 @@ export async function launchApp() {
     Ionicons.loadFont().catch(() => {}),
   ]);
 
-  // A restored backup has the routes but not the tokens.
-  if (!currentTokens()) store.dispatch(sessionRefused());
+  store.dispatch(followTokens());
   onSessionEnded(() => {
     store.dispatch(sessionRefused());
     void dropTokens();
@@ -50,16 +50,8 @@ export async function launchApp() {
 
   // Timers stop in the background, so don't leave a save waiting for one.
   const leaving = AppState.addEventListener('change', () => void persistor.flush());
-  // Nor a sign-in or sign-out, which would otherwise wait for a whole new screen to render.
-  let { user } = store.getState().session;
-  const stopWatchingUser = store.subscribe(() => {
-    if (user === store.getState().session.user) return;
-    ({ user } = store.getState().session);
-    void persistor.flush();
-  });
   const stops = [
     () => leaving.remove(),
-    stopWatchingUser,
     watchConnection((online) => store.dispatch(connectionChanged(online))),
     followRegion(store),
     startPlanning(store),

@@ -1,16 +1,23 @@
 import { eraseAccount, revokeSession, verifyCode } from '@/src/api/account';
 import { currentTokens, dropTokens, keepTokens } from '@/src/api/tokens';
-import { phoneCleared, signedIn } from './session';
+import { phoneCleared, sessionRefused, signedIn } from './session';
 import type { AppThunk } from './types';
+
+/**
+ * Brings the store in line with the saved tokens, which decide who is signed in. The two are saved
+ * apart, so a killed app or a restored backup can leave either one behind.
+ */
+export const followTokens = (): AppThunk => (dispatch, getState) => {
+  const user = currentTokens()?.user;
+  if (user && getState().session.ownerId !== user.id) dispatch(phoneCleared());
+  dispatch(user ? signedIn(user) : sessionRefused());
+};
 
 export const signIn =
   (email: string, code: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    const session = await verifyCode(email, code);
-    // The old owner goes first: a kill in between must not leave their data with the new tokens.
-    if (getState().session.ownerId !== session.user.id) dispatch(phoneCleared());
-    await keepTokens(session);
-    dispatch(signedIn(session.user));
+  async (dispatch) => {
+    await keepTokens(await verifyCode(email, code));
+    dispatch(followTokens());
   };
 
 const clearPhone = (): AppThunk<Promise<void>> => (dispatch) => {
