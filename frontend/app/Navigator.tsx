@@ -9,7 +9,7 @@ import { Icon, type IconName } from '@/src/components/ui';
 import { useAppSelector } from '@/src/store/hooks';
 import { AccountScreen } from './AccountScreen';
 import { DriveScreen } from './DriveScreen';
-import { ImportScreen } from './ImportScreen';
+
 import { PaywallScreen } from './PaywallScreen';
 import { RouteEditorScreen } from './RouteEditorScreen';
 import { RouteSettingsScreen } from './RouteSettingsScreen';
@@ -85,6 +85,11 @@ function Tabs() {
   );
 }
 
+/** Its file readers are large and seldom needed, so launch doesn't run them. */
+const loadImportScreen = () =>
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  (require('./ImportScreen') as typeof import('./ImportScreen')).ImportScreen;
+
 const resumeDrive = (routeId: string) => ({
   routes: [{ name: 'Tabs' }, { name: 'Drive', params: { routeId } }],
 });
@@ -108,7 +113,7 @@ export function Navigator() {
             <Stack.Screen name="RouteSettings" component={RouteSettingsScreen} />
             <Stack.Screen name="StopDetail" component={StopDetailScreen} />
             <Stack.Screen name="Drive" component={DriveScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Import" getComponent={loadImportScreen} />
             <Stack.Screen name="Territory" component={TerritoryScreen} />
             <Stack.Screen name="Paywall" component={PaywallScreen} />
           </>
