@@ -16,8 +16,7 @@ export interface Demand {
 
 /** The stops, the start and the end. */
 const FULL_MATRIX_LIMIT = ALL_PAIRS_LIMIT + 2;
-/** A move that joins two neighbours also makes legs to stops a little farther off. */
-const NEIGHBOURS = 2 * NEAREST_PRICED;
+
 /** A huge route gets fewer neighbours, or their legs would push each other out of the cache. */
 const MOST_LEGS_TO_NEIGHBOURS = 64_000;
 
@@ -51,7 +50,7 @@ function everyLeg(spots: Spot[]): Demand {
 
 function legsToNeighbours(spots: Spot[]): Demand {
   const points = spots.map(pointAt);
-  const count = Math.min(NEIGHBOURS, Math.ceil(MOST_LEGS_TO_NEIGHBOURS / spots.length));
+  const count = Math.min(NEAREST_PRICED, Math.ceil(MOST_LEGS_TO_NEIGHBOURS / spots.length));
   const curve = alongCurve(points);
   const nearestTo = nearestFinder(flatten(points), points.length);
   return {

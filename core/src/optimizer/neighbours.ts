@@ -5,7 +5,7 @@ import type { Work } from './work';
 /** Up to this many stops every pair is priced. Above it `points` choose the pairs, if given. */
 export const ALL_PAIRS_LIMIT = 300;
 /** How many of the points nearest to a stop are priced on a larger route. */
-export const NEAREST_PRICED = 16;
+export const NEAREST_PRICED = 32;
 
 /** Long lists reach out of a cluster to the next one, but a long route has no time for them. */
 const LIST_LENGTH = { short: 40, long: 8 };

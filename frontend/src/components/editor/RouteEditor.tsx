@@ -62,6 +62,36 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
   const later = useDeferredValue(now);
   const listed = later.selection === selection ? now : later;
 
+  const mapAndList = useMemo(
+    () => (
+      <MapSheet
+        summary={<RouteSummary route={listed.doc.route} table={listed.table} />}
+        map={
+          <EditorMap
+            route={later.doc.route}
+            table={later.table}
+            territory={territory}
+            highlightedId={
+              later.selection.id || (later.doc.drive ? later.table.pending[0]?.stop.id : undefined)
+            }
+            additions={later.searches}
+            onPinPress={selectPin}
+            onLongPress={dropPin}
+          />
+        }
+      >
+        <Toolbar routeId={listed.doc.route.id} locked={listed.doc.route.locked} />
+        <StopList
+          ref={list}
+          doc={listed.doc}
+          table={listed.table}
+          selectedId={listed.selection.id}
+        />
+      </MapSheet>
+    ),
+    [dropPin, later, listed, selectPin, territory],
+  );
+
   return (
     <Screen
       selfManaged
@@ -91,30 +121,7 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
           </>
         }
       >
-        <MapSheet
-          summary={<RouteSummary route={route} table={table} />}
-          map={
-            <EditorMap
-              route={route}
-              table={later.table}
-              territory={territory}
-              highlightedId={
-                later.selection.id || (doc.drive ? later.table.pending[0]?.stop.id : undefined)
-              }
-              additions={later.searches}
-              onPinPress={selectPin}
-              onLongPress={dropPin}
-            />
-          }
-        >
-          <Toolbar routeId={route.id} locked={route.locked} />
-          <StopList
-            ref={list}
-            doc={listed.doc}
-            table={listed.table}
-            selectedId={listed.selection.id}
-          />
-        </MapSheet>
+        {mapAndList}
       </StopSearch>
     </Screen>
   );
