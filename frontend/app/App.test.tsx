@@ -6,6 +6,7 @@ import { App } from './App';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@/src/components/map/RouteMap', () => ({ RouteMap: () => null }));
 jest.mock('@/src/api/client', () => ({
   ...jest.requireActual('@/src/api/client'),
