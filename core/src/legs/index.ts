@@ -5,4 +5,4 @@ export type { LegIndex } from './legIndex';
 export { openLegSupply, type LegSupply, type SupplyPorts } from './legSupply';
 export type { TextStore } from './pieces';
 export { alongCurve, flatten } from './plane';
-export { spotOf } from './spot';
+export { pointAt, spotOf } from './spot';
