@@ -28,7 +28,9 @@ export function spawnMultistop(args: string[], env: Record<string, string>, entr
       new Promise<string>((resolve, reject) => {
         const look = () => {
           const found = output.match(pattern)?.[1];
-          if (found) resolve(found);
+          if (!found) return;
+          child.stdout.off('data', look);
+          resolve(found);
         };
         child.stdout.on('data', look);
         void ended.then(() => reject(new Error(`The command ended early:\n${output}`)));

@@ -28,8 +28,6 @@ interface DeskParts {
   onStoreFailure(error: unknown): void;
 }
 
-export type BillingDesk = ReturnType<typeof createBillingDesk>;
-
 /**
  * The only writer of Pro. Proofs, notifications and rechecks all end in the same step, which asks
  * the store and records its answer, so any of them can be repeated, reordered or lost.
