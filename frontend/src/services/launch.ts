@@ -6,7 +6,7 @@ import { dropTokens, loadTokens } from '@/src/api/tokens';
 import { followTokens } from '@/src/store/account';
 import { connectionChanged } from '@/src/store/device';
 import { openStore } from '@/src/store/openStore';
-import { regionLoaded, sessionRefused } from '@/src/store/session';
+import { regionLoaded, selectReachableAccount, sessionRefused } from '@/src/store/session';
 import type { AppStore } from '@/src/store/types';
 import { startBilling } from './billing';
 import { watchConnection } from './device/connection';
@@ -18,8 +18,7 @@ import { startSync } from './sync';
 function followRegion(store: AppStore): () => void {
   let wasReachable = false;
   const check = () => {
-    const { session, device } = store.getState();
-    const reachable = session.user !== null && device.online;
+    const reachable = selectReachableAccount(store.getState()) !== undefined;
     // Until it answers, the map opens on the stops or the region last seen.
     if (reachable && !wasReachable) {
       fetchRegion().then(

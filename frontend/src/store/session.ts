@@ -1,5 +1,6 @@
 import type { Region, User } from '@multistop/core/model';
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RootState } from './types';
 
 interface SessionState {
   user: User | null;
@@ -42,3 +43,7 @@ export const phoneCleared = createAction('session/phoneCleared');
 
 export const { signedIn, sessionRefused, regionLoaded, drivingChanged } = slice.actions;
 export const sessionReducer = slice.reducer;
+
+/** The signed-in account's id, while there is signal to call the backend with. */
+export const selectReachableAccount = ({ session, device }: RootState) =>
+  device.online ? session.user?.id : undefined;

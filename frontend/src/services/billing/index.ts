@@ -1,6 +1,7 @@
 import { advanceClock, awaitsAnswer, isRunning } from '@multistop/core/subscription';
 import { AppState } from 'react-native';
 import { billingRemembered, selectSubscription } from '@/src/store/billing';
+import { selectReachableAccount } from '@/src/store/session';
 import type { AppStore } from '@/src/store/types';
 import { settleBilling } from './service';
 
@@ -30,9 +31,9 @@ export function startBilling({ dispatch, getState, subscribe }: AppStore): () =>
   }
 
   function follow() {
-    const { session, device, billing } = getState();
+    const { billing } = getState();
     const before = reachableAs;
-    reachableAs = device.online ? session.user?.id : undefined;
+    reachableAs = selectReachableAccount(getState());
     if (!reachableAs || !awaitsAnswer(billing)) stopRetrying();
     else retry ??= setTimeout(retryNow, retryMs);
     if (reachableAs && reachableAs !== before) void dispatch(settleBilling());

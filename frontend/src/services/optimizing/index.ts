@@ -2,13 +2,14 @@ import { createPlanner } from '@multistop/core/planning';
 import { fetchMatrix } from '@/src/api/matrix';
 import { searchChanged } from '@/src/store/optimizing';
 import { editRoute, selectRoute, selectTerritoryOf } from '@/src/store/routes';
+import { selectReachableAccount } from '@/src/store/session';
 import type { AppStore, RootState } from '@/src/store/types';
 import { keyValue } from '../storage/keyValue';
 import { clock } from './clock';
 
 let followed: AppStore | undefined;
 
-const canCall = ({ session, device }: RootState) => session.user !== null && device.online;
+const canCall = (state: RootState) => selectReachableAccount(state) !== undefined;
 
 /** The app's one planner. It sees no routes until `startPlanning`. */
 export const planner = createPlanner({

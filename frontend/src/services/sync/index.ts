@@ -4,7 +4,8 @@ import { noReply, RequestFailure, toFailure } from '@/src/api/failure';
 import { pullChanges, pushChanges } from '@/src/api/sync';
 import { changeReplica } from '@/src/store/replica';
 import { exchangeEnded } from '@/src/store/sync';
-import type { AppStore, RootState } from '@/src/store/types';
+import { selectReachableAccount } from '@/src/store/session';
+import type { AppStore } from '@/src/store/types';
 import { reportCrash } from '../crashReports';
 import { createPacer } from './pacer';
 
@@ -14,8 +15,6 @@ const CHAT_POLL_MS = 3000;
 const IDLE_POLL_MS = 60_000;
 
 /** Whose changes can be exchanged now, if anyone's. */
-const reachableAccount = ({ session, device }: RootState) =>
-  device.online ? session.user?.id : undefined;
 
 /** Keeps the replica and the server in step until the returned function is called. */
 export function startSync(store: AppStore): () => void {
@@ -33,7 +32,7 @@ export function startSync(store: AppStore): () => void {
   };
 
   async function exchange(): Promise<boolean> {
-    if (!reachableAccount(store.getState())) return true;
+    if (!selectReachableAccount(store.getState())) return true;
     try {
       await exchangeChanges(port);
       store.dispatch(exchangeEnded(null));
@@ -54,7 +53,10 @@ export function startSync(store: AppStore): () => void {
   const unsubscribe = store.subscribe(() => {
     const [was, now] = [before, store.getState()];
     before = now;
-    if (reachableAccount(now) !== reachableAccount(was) || now.sync.prompts !== was.sync.prompts) {
+    if (
+      selectReachableAccount(now) !== selectReachableAccount(was) ||
+      now.sync.prompts !== was.sync.prompts
+    ) {
       pacer.now();
     } else if (now.replica.outbox !== was.replica.outbox && hasChangesToSend(now.replica)) {
       pacer.within(AFTER_EDIT_MS);
