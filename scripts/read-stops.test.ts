@@ -3,9 +3,8 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { promisify } from 'node:util';
 import { readSheet } from '@multistop/core/import';
 import { describe, expect, it } from 'vitest';
+import { sharedFile } from '../backend/testing/sharedFile';
 import { rawCells, stopsIn } from './stopListReport';
-
-const SHARED = '../shared';
 
 async function run(...args) {
   const command = ['--import', 'tsx', 'scripts/read-stops.ts', ...args];
@@ -13,9 +12,9 @@ async function run(...args) {
 }
 
 function samplesIn(folder) {
-  if (!existsSync(`${SHARED}/${folder}`)) return [];
-  return readdirSync(`${SHARED}/${folder}`)
-    .map((name) => `${SHARED}/${folder}/${name}`)
+  if (!existsSync(sharedFile(folder))) return [];
+  return readdirSync(sharedFile(folder))
+    .map((name) => sharedFile(`${folder}/${name}`))
     .map((path) => [path, path.replace(/\.(csv|xlsx)$/, '.expected.json')])
     .filter(([path, reading]) => path !== reading && existsSync(reading))
     .map(([path, reading]) => [path, JSON.parse(readFileSync(reading, 'utf8'))]);
@@ -24,7 +23,7 @@ function samplesIn(folder) {
 const sheetAt = (path) => readSheet(readFileSync(path), path);
 const words = (address) => address?.split(/[\s,]+/).join(' ');
 
-describe.skipIf(!existsSync(SHARED))('the files in ../shared, when it is present', () => {
+describe.skipIf(!existsSync(sharedFile('.')))('the files in ../shared, when it is present', () => {
   it.each(samplesIn('import-samples'))('reads the stops of %s', async (path, expected) => {
     const { stops, failed } = stopsIn(await sheetAt(path));
     const read = stops.map((stop, at) => {

@@ -4,10 +4,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { spawnMultistop, startBackendProcess } from '../../backend/testing/backendProcess';
+import { sharedFile } from '../../backend/testing/sharedFile';
 
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
-export const sharedFile = (path: string) => fromRoot(`../shared/${path}`);
+export { sharedFile };
 
 const QUEENS_MAP = sharedFile('maps/queens_village_ny.osm.pbf');
 export const hasQueens = existsSync(QUEENS_MAP);

@@ -1,20 +1,17 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import type { FoundPlace } from '@multistop/core/model';
 import { metersBetween } from '@multistop/core/schedule';
+import { sharedFile } from '../../../testing/sharedFile';
 
-const shared = (path: string) =>
-  fileURLToPath(new URL(`../../../../../shared/${path}`, import.meta.url));
-
-export const hasRealMaps = existsSync(shared('maps'));
+export const hasRealMaps = existsSync(sharedFile('maps'));
 
 /** With no position, the house doesn't exist. */
 type Query = { q: string } & ({ lat: number; lon: number } | { lat: null });
 
 export function querySet(town: string): { extract: string; queries: Query[] } {
-  const file = shared(`addresses/${town.toLowerCase()}.json`);
+  const file = sharedFile(`addresses/${town.toLowerCase()}.json`);
   const { map, queries } = JSON.parse(readFileSync(file, 'utf8'));
-  return { extract: shared(`maps/${map}`), queries };
+  return { extract: sharedFile(`maps/${map}`), queries };
 }
 
 export function isRight(query: Query, places: FoundPlace[]): boolean {
@@ -24,7 +21,7 @@ export function isRight(query: Query, places: FoundPlace[]): boolean {
 
 /** Two hundred Queens addresses, each with its ZIP code. */
 export const courierDay = () =>
-  readFileSync(shared('import-samples/courier-day-200.csv'), 'utf8')
+  readFileSync(sharedFile('import-samples/courier-day-200.csv'), 'utf8')
     .trim()
     .split('\n')
     .slice(1)
