@@ -1,4 +1,4 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { startTestApp } from '../testing/testApp';
@@ -8,13 +8,15 @@ const MEANT_TO_BE_PUBLIC = /^\/(health|auth|support|terms|privacy|billing\/notif
 
 // Collected as they are registered, so that a new endpoint is covered without being listed.
 const routes = [];
-subscribe('fastify.initialization', ({ fastify }) => {
+function collectRoutes({ fastify }) {
   fastify.addHook('onRoute', ({ method, url, config }) => {
     for (const each of [method].flat()) routes.push({ method: each, url, open: config?.public });
   });
-});
+}
 
+subscribe('fastify.initialization', collectRoutes);
 const backend = await startTestApp({ env: { SUPPORT_AGENTS: 'agent@example.com' } });
+unsubscribe('fastify.initialization', collectRoutes);
 afterAll(backend.close);
 
 const endpoints = routes.filter(({ method }) => !['HEAD', 'OPTIONS'].includes(method));

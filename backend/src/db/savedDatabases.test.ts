@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { SimulatedPhone } from '../../testing/simulatedPhone';
 import { startTestApp } from '../../testing/testApp';
-import { openTestDatabase } from '../../testing/testDatabase';
+import { dropEverything, openTestDatabase } from '../../testing/testDatabase';
 import { migrate, runScript } from './migrate';
 
 // Each was written by a released version (testing/saveDatabase.ts), and is never edited.
@@ -14,7 +14,7 @@ test.each(versions)('a database written by %s opens with nothing lost', async (v
   const { savedAt, refreshToken, user, held } = JSON.parse(read(`${version}.json`));
   const { db, close } = await openTestDatabase();
   onTestFinished(close);
-  await runScript(db, 'DROP SCHEMA public CASCADE; CREATE SCHEMA public;');
+  await dropEverything(db);
   await runScript(db, read(`${version}.sql`));
 
   await migrate(db);
