@@ -17,7 +17,10 @@ import { acceptEmptyJson } from './http/jsonBodies';
 import { privateLogger, type LogOptions } from './http/logging';
 import { legalRoutes } from './legal/routes';
 import type { Mailer } from './mail/mailer';
-import { mapRoutes, matrixRoutes, placeRoutes, type Geography } from './maps';
+import type { Geography } from './maps/geography';
+import { mapRoutes } from './maps/routes';
+import { matrixRoutes } from './matrix/routes';
+import { placeRoutes } from './places/routes';
 import { supportConsole } from './support/routes';
 import { syncRoutes } from './sync/routes';
 

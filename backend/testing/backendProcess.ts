@@ -39,6 +39,12 @@ export function spawnMultistop(args: string[], env: Record<string, string>, entr
   };
 }
 
+/** Runs `multistop map import`, and throws its output if it fails. */
+export async function runMapImport(extract: string, env: Record<string, string>): Promise<void> {
+  const { exitCode, output } = await spawnMultistop(['map', 'import', extract], env).ended;
+  if (exitCode !== 0) throw new Error(output);
+}
+
 export type BackendProcess = Awaited<ReturnType<typeof startBackendProcess>>;
 
 /** A backend in a process of its own, once it is ready, and a way to call it. */

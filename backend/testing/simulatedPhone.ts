@@ -7,15 +7,8 @@ import {
   newStop,
   type StopDraft,
 } from '@multistop/core/route';
-import {
-  emptyReplica,
-  exchangeChanges,
-  saveRoute,
-  type PullReply,
-  type PushReply,
-  type Replica,
-} from '@multistop/core/sync';
-import type { BackendProcess } from './backendProcess';
+import { emptyReplica, exchangeChanges, saveRoute, type Replica } from '@multistop/core/sync';
+import { ask, syncServerOf, type Callable } from './apiClient';
 
 /** A phone with no screen: the app's own edits and sync engine, over real HTTP. */
 export class SimulatedPhone {
@@ -23,19 +16,15 @@ export class SimulatedPhone {
 
   constructor(readonly token: string) {}
 
-  /** Calls the backend, and throws unless it answers 200. */
-  async ask<Reply>(backend: Pick<BackendProcess, 'call'>, path: string, body?: object) {
-    const reply = await backend.call<Reply>(path, this.token, body);
-    if (reply.status !== 200) throw new Error(`${path.split('?')[0]} answered ${reply.status}`);
-    return reply.body;
+  ask<Reply>(backend: Callable, path: string, body?: object) {
+    return ask<Reply>(backend, this.token, path, body);
   }
 
-  sync(backend: Pick<BackendProcess, 'call'>): Promise<void> {
+  sync(backend: Callable): Promise<void> {
     return exchangeChanges({
       read: () => this.replica,
       write: (replica) => (this.replica = replica),
-      pull: (since) => this.ask<PullReply>(backend, since ? `/sync?since=${since}` : '/sync'),
-      push: (request) => this.ask<PushReply>(backend, '/sync', request),
+      ...syncServerOf(backend, this.token),
     });
   }
 

@@ -24,9 +24,6 @@ function clientOf(app: FastifyInstance, token?: string) {
   return { headers, get: send('GET'), post: send('POST'), delete: send('DELETE') };
 }
 
-export type TestApp = Awaited<ReturnType<typeof startTestApp>>;
-export type TestDriver = Awaited<ReturnType<TestApp['signIn']>>;
-
 /** The real app, on a database of its own unless given one, with its mail and logs captured. */
 export async function startTestApp({ mode = 'local', env, extend, ...given }: TestAppOptions = {}) {
   const connection = given.db ? { db: given.db, close: async () => {} } : await openTestDatabase();

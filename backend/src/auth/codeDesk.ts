@@ -13,7 +13,7 @@ const PER_ADDRESS: RateLimit[] = [
 ];
 
 /** A code for one audience never signs in the other. */
-export type Audience = 'driver' | 'agent';
+type Audience = 'driver' | 'agent';
 
 export interface CodeDesk {
   /** Mails a code, which replaces any earlier one. */

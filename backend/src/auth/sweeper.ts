@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import type { FeaturePlugin } from '../http/featurePlugin';
+import { repeatWhileOpen } from '../http/repeatWhileOpen';
 
 const SWEEP_EVERY_MS = 10 * 60_000;
 
@@ -12,7 +13,5 @@ export async function sweepExpired(db: Database): Promise<void> {
 
 /** Keeps spent codes, sessions and counts from piling up. */
 export const sweeper: FeaturePlugin<{ db: Database }> = async (app, { db }) => {
-  const sweep = () => sweepExpired(db).catch((err) => app.log.warn({ err }, 'Sweep failed'));
-  const timer = setInterval(sweep, SWEEP_EVERY_MS).unref();
-  app.addHook('onClose', async () => clearInterval(timer));
+  repeatWhileOpen(app, 'Sweep', SWEEP_EVERY_MS, () => sweepExpired(db));
 };

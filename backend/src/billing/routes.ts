@@ -7,6 +7,7 @@ import type { Database } from '../db/database';
 import type { FeaturePlugin } from '../http/featurePlugin';
 import { HttpError } from '../http/httpError';
 import { spend } from '../http/rateLimit';
+import { repeatWhileOpen } from '../http/repeatWhileOpen';
 import type { AppStore } from './appStore';
 import { createBillingDesk } from './billingDesk';
 import { createPurchaseBook } from './purchaseBook';
@@ -27,16 +28,13 @@ export const billingRoutes: FeaturePlugin<{ db: Database; store?: AppStore }> = 
   app,
   { db, store },
 ) => {
-  const logFailure = (err: unknown) => app.log.warn({ err }, 'A check with the store failed');
   const desk = createBillingDesk({
     book: createPurchaseBook(db),
     store,
     now: () => Date.now(),
-    onStoreFailure: logFailure,
+    onStoreFailure: (err) => app.log.warn({ err }, 'A check with the store failed'),
   });
-
-  const rechecks = setInterval(() => desk.recheckDue().catch(logFailure), RECHECK_EVERY_MS).unref();
-  app.addHook('onClose', async () => clearInterval(rechecks));
+  repeatWhileOpen(app, 'Rechecking purchases', RECHECK_EVERY_MS, desk.recheckDue);
 
   app.get('/billing/entitlement', async ({ userId }) => {
     await spend(db, STORE_CALLS, userId);

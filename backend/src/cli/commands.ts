@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { OperatorError } from '../config/operatorError';
 import { readSettings, type Mode, type Settings } from '../config/settings';
 import { addSwitches, switchesSchema } from '../standIn/switches';
+import { assembleBackend } from './assembleBackend';
 import { runExpo } from './expo';
+import { listen, stop } from './listen';
 import { addressForPhone } from './phoneAddress';
-import { assembleBackend, listen, stop } from './runBackend';
 import { ensureWebBuild, WEB_BUILD } from './webBuild';
 
 const hasApp = (directory: string) => existsSync(join(directory, 'index.html'));
@@ -27,7 +28,7 @@ export async function serveBackendAlone(): Promise<void> {
   await run(readSettings('local'));
 }
 
-export interface StandInFlags {
+interface StandInFlags {
   delay?: number;
   fail?: boolean;
   unauthorized?: boolean;

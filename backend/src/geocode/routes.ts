@@ -1,23 +1,17 @@
-import {
-  geocodeRequestSchema,
-  MAX_ADDRESS_LENGTH,
-  MAX_IMPORT_ROWS,
-  type GeocodedPlace,
-} from '@multistop/core/model';
+import { geocodeRequestSchema, MAX_ADDRESS_LENGTH, MAX_IMPORT_ROWS } from '@multistop/core/model';
 import type { Database } from '../db/database';
 import type { FeaturePlugin } from '../http/featurePlugin';
 import { HttpError } from '../http/httpError';
 import { spend } from '../http/rateLimit';
+import type { Geography } from '../maps/geography';
 import { mayGeocode } from './jobs';
 
 const ROWS_LIMIT = { name: 'geocode', max: 10 * MAX_IMPORT_ROWS, windowSeconds: 60 };
 
-interface Parts {
-  db: Database;
-  geography: { geocode(addresses: string[]): Promise<(GeocodedPlace | null)[]> };
-}
-
-export const geocodeRoutes: FeaturePlugin<Parts> = async (app, { db, geography }) => {
+export const geocodeRoutes: FeaturePlugin<{ db: Database; geography: Geography }> = async (
+  app,
+  { db, geography },
+) => {
   app.post(
     '/geocode',
     { schema: { body: geocodeRequestSchema }, bodyLimit: 3 * MAX_ADDRESS_LENGTH * MAX_IMPORT_ROWS },

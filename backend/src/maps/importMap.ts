@@ -1,28 +1,33 @@
 import { fork } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { OperatorError } from '../config/operatorError';
-import type { Database } from '../db/database';
-import { dropAddresses, storeAddresses } from '../places/addressStore';
+import { storeAddresses } from '../places/addressStore';
 import type { MapFacts } from './build/atlas';
 import type { DrivingSide } from './build/customs';
 import { fetchExtract } from './build/fetchExtract';
 import type { IndexerMessage } from './build/indexer';
 import { buildRoadGraph, canRoute } from './build/roadGraph';
 import { demoTown } from './demo/town';
-import { filesOf, finishedMaps, mapsDir, UNFINISHED, type MapManifest } from './mapFolders';
+import {
+  filesOf,
+  finishedMaps,
+  mapsDir,
+  UNFINISHED,
+  type MapHome,
+  type MapManifest,
+} from './mapFolders';
 import { writePbf } from './osm/writePbf';
+import { removeMap, removeOldMaps } from './removeMaps';
 
-const ABANDONED_AFTER_MS = 24 * 3600_000;
-
-interface MapHome {
-  /** Without it, a backend stores the addresses and clears old maps when it notices this one. */
-  db?: Database;
-  dataDir: string;
+interface ImportOptions extends MapHome {
+  /** A file or a URL. */
+  source: string;
+  driveOn?: DrivingSide;
   onProgress?: (line: string) => void;
 }
 
@@ -43,38 +48,26 @@ async function runIndexer(extract: string, folder: string, onProgress: (line: st
   throw new OperatorError(`Can't use that extract, which may be damaged or cut short: ${failure}.`);
 }
 
-async function removeMap({ db, dataDir }: MapHome, name: string) {
-  if (db) await dropAddresses(db, name.replace(UNFINISHED, ''));
-  await rm(join(mapsDir(dataDir), name), { recursive: true, force: true });
-}
-
-/** Keeps the map before this one too, since running backends take a moment to leave it. */
-export async function removeOldMaps(home: MapHome) {
-  for (const name of (await finishedMaps(home.dataDir)).slice(0, -2)) await removeMap(home, name);
-  for (const name of await readdir(mapsDir(home.dataDir))) {
-    if (!name.endsWith(UNFINISHED)) continue;
-    const folder = await stat(join(mapsDir(home.dataDir), name)).catch(() => undefined);
-    if (folder && Date.now() - folder.mtimeMs > ABANDONED_AFTER_MS) await removeMap(home, name);
-  }
-}
-
 async function addMap(
-  home: MapHome,
-  { demo, driveOn }: { demo: boolean; driveOn?: DrivingSide },
+  options: Omit<ImportOptions, 'source'> & { demo: boolean },
   getExtract: (spareFile: string) => Promise<string>,
-): Promise<MapManifest> {
-  const { db, dataDir, onProgress = () => {} } = home;
+): Promise<void> {
+  const { db, dataDir, demo, driveOn, onProgress = () => {} } = options;
   // The demo town sorts first, so that it never displaces an import that was under way.
   const stamp = new Date(demo ? 0 : Date.now()).toISOString().replace(/[-:.]/g, '');
   const id = `${stamp}-${randomBytes(4).toString('hex')}`;
   const folder = join(mapsDir(dataDir), id + UNFINISHED);
   const [files, spareFile] = [filesOf(folder), join(folder, 'extract.osm.pbf')];
   await mkdir(folder, { recursive: true, mode: 0o700 });
-  let manifest: MapManifest;
   try {
     const extract = await getExtract(spareFile);
     const facts = await runIndexer(extract, folder, onProgress);
-    manifest = { ...facts, demo, driveOn: driveOn ?? facts.driveOn, hasRoadGraph: canRoute };
+    const manifest: MapManifest = {
+      ...facts,
+      demo,
+      driveOn: driveOn ?? facts.driveOn,
+      hasRoadGraph: canRoute,
+    };
     if (canRoute) {
       onProgress(`Building the roads, for driving on the ${manifest.driveOn}`);
       await buildRoadGraph(extract, files.roadGraph, facts.region.bounds, manifest.driveOn);
@@ -87,17 +80,16 @@ async function addMap(
     await writeFile(files.manifest, JSON.stringify(manifest));
     await rename(folder, join(mapsDir(dataDir), id));
   } catch (error) {
-    await removeMap(home, id + UNFINISHED);
+    await removeMap(options, id + UNFINISHED);
     throw error;
   }
-  if (db) await removeOldMaps(home);
-  return manifest;
+  if (db) await removeOldMaps(options);
 }
 
 /** Makes a file or URL the served map. Until it has succeeded, the old map is untouched. */
-export function importMap(options: MapHome & { source: string; driveOn?: DrivingSide }) {
-  const { source, driveOn, onProgress = () => {} } = options;
-  return addMap(options, { demo: false, driveOn }, (spareFile) =>
+export function importMap(options: ImportOptions) {
+  const { source, onProgress = () => {} } = options;
+  return addMap({ ...options, demo: false }, (spareFile) =>
     fetchExtract(source, spareFile, onProgress),
   );
 }
@@ -105,7 +97,7 @@ export function importMap(options: MapHome & { source: string; driveOn?: Driving
 /** Imports the demo town if there is no map yet. */
 export async function ensureMap(home: MapHome): Promise<void> {
   if ((await finishedMaps(home.dataDir)).length > 0) return;
-  await addMap(home, { demo: true }, async (file) => {
+  await addMap({ ...home, demo: true }, async (file) => {
     await writePbf(file, demoTown());
     return file;
   });

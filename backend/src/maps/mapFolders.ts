@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Database } from '../db/database';
 import type { MapFacts } from './build/atlas';
 
 /**
@@ -9,6 +10,12 @@ import type { MapFacts } from './build/atlas';
 export const mapsDir = (dataDir: string) => join(dataDir, 'maps');
 
 export const UNFINISHED = '.unfinished';
+
+export interface MapHome {
+  /** Without it, a backend stores the addresses and clears old maps when it notices a new one. */
+  db?: Database;
+  dataDir: string;
+}
 
 export interface MapManifest extends MapFacts {
   demo: boolean;

@@ -5,9 +5,9 @@ import type { Database } from '../db/database';
 import { HttpError } from '../http/httpError';
 import { RoadRouter } from '../matrix/roadRouter';
 import { openAddressSearch, storeAddresses } from '../places/addressStore';
-import { geographyOver, type Geography } from './geography';
-import { removeOldMaps } from './importMap';
+import { geographyOver, type Geography, type OpenMap } from './geography';
 import { filesOf, finishedMaps, ifMissing, mapsDir, readManifest } from './mapFolders';
+import { removeOldMaps } from './removeMaps';
 import { readTile } from './streetTiles';
 
 interface Options {
@@ -17,7 +17,7 @@ interface Options {
   watchMs?: number;
 }
 
-async function openMap({ db, dataDir }: Options, id: string): Promise<Omit<Geography, 'close'>> {
+async function openMap({ db, dataDir }: Options, id: string): Promise<OpenMap> {
   const folder = join(mapsDir(dataDir), id);
   const files = filesOf(folder);
   const { region, demo, style, hasRoadGraph } = await readManifest(folder);

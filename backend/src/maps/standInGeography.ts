@@ -2,13 +2,13 @@ import { estimateLeg } from '@multistop/core/schedule';
 import { AddressSearch } from '../places/addressSearch';
 import { compileAtlas } from './build/atlas';
 import { demoTown } from './demo/town';
-import { geographyOver, type Geography } from './geography';
+import { geographyOver, type Geography, type OpenMap } from './geography';
 import type { OsmElement } from './osm/elements';
 import { cutTiles, readTile } from './streetTiles';
 
 const SPEED_KMH = 30;
 
-async function inMemory(elements: OsmElement[]): Promise<Omit<Geography, 'close'>> {
+async function inMemory(elements: OsmElement[]): Promise<OpenMap> {
   const { facts, records, lines } = await compileAtlas(() => [elements]);
   const tiles = new Map(cutTiles(lines));
   const addresses = new AddressSearch(

@@ -1,5 +1,6 @@
 import type { StreetTile } from '@multistop/core/model';
 import simplify from 'simplify-js';
+import { appendTo } from './appendTo';
 
 export const MIN_ZOOM = 8;
 export const MAX_ZOOM = 16;
@@ -40,9 +41,9 @@ function stretchesByTile(vertices: Vertex[], z: number): Map<string, Vertex[][]>
     for (let x = Math.floor(Math.min(a.x, b.x) - MARGIN); x <= Math.max(a.x, b.x) + MARGIN; x++) {
       for (let y = Math.floor(Math.min(a.y, b.y) - MARGIN); y <= Math.max(a.y, b.y) + MARGIN; y++) {
         const key = keyOf({ z, x, y });
-        const stretches = tiles.get(key) ?? [];
-        if (stretches.at(-1)?.at(-1) === a) stretches.at(-1)!.push(b);
-        else tiles.set(key, [...stretches, [a, b]]);
+        const stretch = tiles.get(key)?.at(-1);
+        if (stretch?.at(-1) === a) stretch.push(b);
+        else appendTo(tiles, key, [a, b]);
       }
     }
   });
@@ -64,13 +65,12 @@ function tilesAt(z: number, lines: MapLine[]): Map<string, string[]> {
     const vertices = simplify(all, pixel / 2) as Vertex[];
     if (new Set(vertices.map(pixelOf)).size < 2) continue;
     for (const [key, stretches] of stretchesByTile(vertices, z)) {
-      if (!tiles.has(key)) tiles.set(key, []);
       for (const stretch of stretches) {
         const points = stretch.map(({ lon, lat }) => [
           +lon.toFixed(decimals),
           +lat.toFixed(decimals),
         ]);
-        tiles.get(key)!.push(JSON.stringify({ kind, name: deepest ? name : undefined, points }));
+        appendTo(tiles, key, JSON.stringify({ kind, name: deepest ? name : undefined, points }));
       }
     }
   }

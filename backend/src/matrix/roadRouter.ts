@@ -2,6 +2,7 @@ import type { Bounds, Leg, MatrixReply, MatrixRequest, Point } from '@multistop/
 import { metersBetween } from '@multistop/core/schedule';
 import type { Actor } from '@valhallajs/valhallajs';
 import { LRUCache } from 'lru-cache';
+import { degreesOutside } from '../maps/bounds';
 import { FairQueue } from './fairQueue';
 import { valhallaConfig } from './valhallaConfig';
 
@@ -21,14 +22,13 @@ const FAR_METERS = 20_000;
 const TARGETS_PER_CALL = 500;
 const COLUMN_SOURCES_PER_CALL = 25;
 const POINTS_PER_SCREENING = 100;
+/** A coarse first check, since Valhalla throws on points such as the poles. */
+const OFF_MAP_DEGREES = 1;
 
 /** Valhalla tells actors apart by memory address, so a freed one could lend a new one its tiles. */
 const everyActor: Actor[] = [];
 
 const keyOf = ({ lat, lon }: Point) => `${lat},${lon}`;
-/** A coarse first check, since Valhalla throws on points such as the poles. */
-const isWithin = ({ south, west, north, east }: Bounds, { lat, lon }: Point) =>
-  Math.max(south - lat, lat - north, west - lon, lon - east) < 1;
 const chunks = <T>(items: T[], size: number) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, i) =>
     items.slice(i * size, (i + 1) * size),
@@ -98,7 +98,7 @@ export class RoadRouter {
     const unknown = points.filter((point) => {
       const known = this.screened.get(keyOf(point));
       if (known) stoppings.set(keyOf(point), known);
-      return known === undefined && isWithin(this.bounds, point);
+      return known === undefined && degreesOutside(this.bounds, point) < OFF_MAP_DEGREES;
     });
     const screenings = chunks(unknown, POINTS_PER_SCREENING).map(async (batch) => {
       // The left of a one-way street has no kerb-side approach, so it is reached from the other.

@@ -41,7 +41,7 @@ const unusedMapMatching = {
   grid: { size: 500, cache_size: 1 },
 };
 
-export type MatrixAlgorithm = 'timedistancematrix' | 'costmatrix';
+type MatrixAlgorithm = 'timedistancematrix' | 'costmatrix';
 
 /** One configuration serves the tile builders and the router. `dir` holds the road graph. */
 export function valhallaConfig(dir: string, algorithm: MatrixAlgorithm = 'timedistancematrix') {

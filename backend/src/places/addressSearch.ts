@@ -26,7 +26,7 @@ const CACHED_HOUSES = 150_000;
 /** Two matches this close are one door. */
 const SAME_PLACE_METERS = 100;
 
-export type HouseLoader = (streetIds: number[]) => Promise<Map<number, House[]>>;
+type HouseLoader = (streetIds: number[]) => Promise<Map<number, House[]>>;
 
 type Candidate = Reading & { rank: number };
 

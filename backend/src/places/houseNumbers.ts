@@ -1,3 +1,4 @@
+import { appendTo } from '../maps/appendTo';
 import { COST } from './costs';
 import type { House } from './street';
 import { tokenize, withoutUnits, type Token } from './tokens';
@@ -66,7 +67,7 @@ export class HouseFinder {
   }
 
   private add(key: string, house: House, cost: number) {
-    this.byKey.set(key, [...(this.byKey.get(key) ?? []), { house, cost }]);
+    appendTo(this.byKey, key, { house, cost });
   }
 
   private addIrregular(house: House) {

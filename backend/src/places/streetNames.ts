@@ -1,5 +1,6 @@
 import editDistance from 'damerau-levenshtein';
 import SearchableMap from 'minisearch/SearchableMap';
+import { appendTo } from '../maps/appendTo';
 import { COST } from './costs';
 import type { Street } from './street';
 import { joinWords, shortKey, wordsOf } from './tokens';
@@ -65,9 +66,7 @@ export class StreetNames {
   constructor(streets: Street[]) {
     const byName = new Map<string, Street[]>();
     for (const street of streets) {
-      for (const name of street.names) {
-        if (!byName.get(name)?.push(street)) byName.set(name, [street]);
-      }
+      for (const name of street.names) appendTo(byName, name, street);
     }
     byName.forEach((named, name) => this.add(wordsOf(name), named));
   }

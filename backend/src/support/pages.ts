@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ChatMessage } from '@multistop/core/model';
-import { html, Markup } from './html';
+import { html, Markup, wholePage } from '../http/html';
 import { THREADS_PER_PAGE, type Thread } from './threads';
 
 const STYLE = new Markup(`<style>
@@ -37,19 +37,7 @@ const showInstant = (instant: number) => `${when.format(instant)} UTC`;
 
 const alertOf = (problem?: string) => problem && html`<p role="alert">${problem}</p>`;
 
-const page = (content: Markup) =>
-  html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>Multistop support</title>
-        ${STYLE}
-      </head>
-      <body>
-        <main>${content}</main>
-      </body>
-    </html>`;
+const page = (content: Markup) => wholePage('Multistop support', STYLE, content);
 
 export const noticePage = (notice: string) =>
   page(

@@ -6,9 +6,9 @@ import { z } from 'zod';
 import type { CodeDesk } from '../auth/codeDesk';
 import type { Database } from '../db/database';
 import type { FeaturePlugin } from '../http/featurePlugin';
+import type { Markup } from '../http/html';
 import { HttpError } from '../http/httpError';
 import { createAgentPass, type PassSettings } from './agentPass';
-import type { Markup } from './html';
 import { codePage, emailPage, noticePage, threadListPage, threadPage } from './pages';
 import { findThread, listThreads, messagesOf, postReply } from './threads';
 

@@ -11,7 +11,7 @@ import fc from 'fast-check';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { histories, playHistory } from '../../../core/testing/sync/history';
 import { nextId, phoneOn, sampleRoute, sampleTerritory } from '../../../core/testing/sync/samples';
-import { syncServerOf } from '../../testing/syncClient';
+import { syncServerOf } from '../../testing/apiClient';
 import { startTestApp } from '../../testing/testApp';
 import { users } from '../account/tables';
 import { hasPro } from '../billing/access';
@@ -25,7 +25,7 @@ afterEach(() => vi.restoreAllMocks());
 
 async function account(...docs) {
   const driver = await backend.signIn();
-  const server = syncServerOf(driver);
+  const server = syncServerOf(backend, driver.token);
   const phone = phoneOn(server);
   for (const doc of docs) phone.replica = saveRoute(phone.replica, doc, Date.now() - 60_000);
   await exchangeChanges(phone);
@@ -47,7 +47,7 @@ test('three phones converge through random histories on the real database', asyn
   const clock = { now: Date.now() };
   vi.spyOn(Date, 'now').mockImplementation(() => clock.now);
   const holds = fc.asyncProperty(histories, async (history) =>
-    playHistory(history, syncServerOf(await backend.signIn()), clock),
+    playHistory(history, syncServerOf(backend, (await backend.signIn()).token), clock),
   );
   await fc.assert(holds, { seed: 7, numRuns: 10, endOnFailure: true });
 });

@@ -25,7 +25,7 @@ import { catchUp } from './lifecycle';
 const SIGNATURE_HEADER = 'x-store-signature';
 const noticeSchema = z.object({ purchaseId: z.string(), productId: z.string() });
 
-export interface SignedNotification {
+interface SignedNotification {
   headers: Record<string, string>;
   payload: Notice;
 }
@@ -148,5 +148,5 @@ export function createSimulator({ ledger, now, save, post }: SimulatorParts) {
     };
   }
 
-  return { appStore, shopper, signNotice };
+  return { appStore, shopper };
 }

@@ -8,7 +8,7 @@ import {
   type StoreClient,
 } from '@multistop/core/subscription';
 
-export interface PhoneParts {
+interface PhoneParts {
   accountId: string;
   backend: BillingBackend;
   store: Omit<StoreClient, 'manage'>;

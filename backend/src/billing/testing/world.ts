@@ -9,7 +9,7 @@ export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
 /** `unsent` never arrives; `unanswered` takes effect, but its reply is lost. */
-export type Fault = 'unsent' | 'unanswered' | null;
+type Fault = 'unsent' | 'unanswered' | null;
 
 /** The simulated store, the backend's desk and any number of phones, on one clock. */
 export function createWorld(book: PurchaseBook, startsAt = Date.UTC(2030, 0, 10)) {

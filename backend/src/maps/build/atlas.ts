@@ -1,10 +1,12 @@
-import type { Bounds, Point, Region } from '@multistop/core/model';
+import type { Region } from '@multistop/core/model';
 import { labelOf } from '../../places/label';
 import type { AddressStyle } from '../../places/street';
+import { boundsOf } from '../bounds';
 import type { OsmSource } from '../osm/elements';
 import { addressStyleOf, drivingSideOf, type DrivingSide } from './customs';
-import { byVotes, listStreets, vote } from './streetList';
+import { listStreets } from './streetList';
 import { surveyExtract } from './survey';
+import { byVotes, vote, type Tally } from './tally';
 
 /** The facts about a map that are small enough to keep in one file. */
 export interface MapFacts {
@@ -12,15 +14,6 @@ export interface MapFacts {
   style: AddressStyle;
   driveOn: DrivingSide;
   addressCount: number;
-}
-
-function boundsOf(points: Point[]): Bounds {
-  const box = { south: 90, west: 180, north: -90, east: -180 };
-  for (const { lat, lon } of points) {
-    [box.south, box.north] = [Math.min(box.south, lat), Math.max(box.north, lat)];
-    [box.west, box.east] = [Math.min(box.west, lon), Math.max(box.east, lon)];
-  }
-  return box;
 }
 
 /** Everything that is served from an extract, apart from its road graph. */
@@ -31,7 +24,7 @@ export async function compileAtlas(source: OsmSource) {
     throw new Error('it holds no streets');
   }
   const style = addressStyleOf(survey, records);
-  const towns = new Map<string, number>();
+  const towns: Tally = new Map();
   for (const { street, houses } of records) vote(towns, street.town, houses.length + 1);
   const busiest = records.reduce((a, b) => (b.houses.length > a.houses.length ? b : a));
   const sample = busiest.houses.findLast(([number]) => /^\d[\d-]+$/.test(number));

@@ -1,7 +1,8 @@
 import type { AddressStyle } from '../../places/street';
 import { nameKey } from '../../places/tokens';
-import { byVotes, type StreetRecord } from './streetList';
+import type { StreetRecord } from './streetList';
 import type { Survey } from './survey';
+import { byVotes } from './tally';
 
 export type DrivingSide = 'left' | 'right';
 

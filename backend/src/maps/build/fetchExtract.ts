@@ -5,6 +5,8 @@ import { OperatorError } from '../../config/operatorError';
 
 const REPORT_EVERY_BYTES = 25_000_000;
 
+export const isUrl = (source: string) => /^https?:\/\//.test(source);
+
 async function download(url: string, file: string, onProgress: (line: string) => void) {
   const reply = await fetch(url);
   if (!reply.ok || !reply.body) throw new Error(`the server answered ${reply.status}`);
@@ -34,10 +36,9 @@ export async function fetchExtract(
   spare: string,
   onProgress: (line: string) => void,
 ) {
-  const isUrl = /^https?:\/\//.test(source);
-  const file = isUrl ? spare : source;
+  const file = isUrl(source) ? spare : source;
   try {
-    if (isUrl) {
+    if (isUrl(source)) {
       onProgress('Downloading the extract');
       await download(source, file, onProgress);
     }

@@ -4,6 +4,7 @@ import type { House, Street } from '../../places/street';
 import { nameKey, postcodeKey, wordsOf } from '../../places/tokens';
 import { isStreetType, shorten } from '../../places/vocabulary';
 import type { Address, Survey } from './survey';
+import { byVotes, vote, type Tally } from './tally';
 import { townFinder, type Locality } from './townFinder';
 
 export interface StreetRecord {
@@ -13,7 +14,7 @@ export interface StreetRecord {
 
 interface Draft {
   townKey: string;
-  spellings: Map<string, number>;
+  spellings: Tally;
   localities: Set<Locality>;
   roadPoints: Point[];
   addresses: Address[];
@@ -21,13 +22,6 @@ interface Draft {
 
 /** A road's own name outweighs how its houses spell it. */
 const ROAD_VOTES = 1000;
-
-export function vote(tally: Map<string, number>, choice: string, votes = 1) {
-  tally.set(choice, (tally.get(choice) ?? 0) + votes);
-}
-
-export const byVotes = (tally: Map<string, number>) =>
-  [...tally].sort((a, b) => b[1] - a[1]).map(([choice]) => choice);
 
 function mostCentral(points: Point[]): Point {
   const mean = (axis: keyof Point) => points.reduce((sum, p) => sum + p[axis], 0) / points.length;
@@ -47,7 +41,7 @@ function withoutTown(street: string, town: string): string {
 export function listStreets(survey: Survey): StreetRecord[] {
   const localityAt = townFinder(survey);
   const drafts = new Map<string, Draft>();
-  const townSpellings = new Map<string, Map<string, number>>();
+  const townSpellings = new Map<string, Tally>();
   const keys = new Map<string, string>();
   const keyOf = (name: string) => keys.get(name) ?? keys.set(name, nameKey(name)).get(name)!;
 

@@ -1,8 +1,10 @@
 import type { Bounds, Point } from '@multistop/core/model';
+import { degreesOutside } from '../bounds';
 import type { OsmElement, OsmRelation, OsmSource, OsmWay, Tags } from '../osm/elements';
 import { NodeStore } from '../osm/nodeStore';
 import type { MapLine } from '../streetTiles';
 import { adminLevel, isTownBorder, namesOf, roadLook, tidyName, waterLook } from './tagRules';
+import { vote, type Tally } from './tally';
 
 export interface Address extends Point {
   number: string;
@@ -21,7 +23,7 @@ export interface Survey {
   /** Names of counties, states and countries. */
   regions: Set<string>;
   /** How often each country's code appears. */
-  countries: Map<string, number>;
+  countries: Tally;
 }
 
 /** Some extracts carry strays from other continents; anything this far outside the box is one. */
@@ -133,14 +135,11 @@ class Surveyor {
   }
 
   private countCountry(code = '') {
-    const { countries } = this.survey;
-    if (/^[A-Z]{2}$/.test(code)) countries.set(code, (countries.get(code) ?? 0) + 1);
+    if (/^[A-Z]{2}$/.test(code)) vote(this.survey.countries, code);
   }
 
-  private isInside({ lat, lon }: Point): boolean {
-    if (!this.box) return true;
-    const { south, west, north, east } = this.box;
-    return Math.max(south - lat, lat - north, west - lon, lon - east) < STRAY_DEGREES;
+  private isInside(point: Point): boolean {
+    return !this.box || degreesOutside(this.box, point) < STRAY_DEGREES;
   }
 }
 

@@ -2,6 +2,7 @@ import type { Point } from '@multistop/core/model';
 import { metersBetween } from '@multistop/core/schedule';
 import Flatbush from 'flatbush';
 import { nameKey } from '../../places/tokens';
+import { appendTo } from '../appendTo';
 import type { Survey } from './survey';
 import { tidyName } from './tagRules';
 
@@ -32,9 +33,7 @@ function sliced({ names, level, paths }: Survey['borders'][number]) {
       const [low, high] = [Math.min(edge[1], edge[3]), Math.max(edge[1], edge[3])];
       [south, north] = [Math.min(south, low), Math.max(north, high)];
       [west, east] = [Math.min(west, edge[0], edge[2]), Math.max(east, edge[0], edge[2])];
-      for (let band = cellOf(low); band <= cellOf(high); band++) {
-        if (!bands.get(band)?.push(edge)) bands.set(band, [edge]);
-      }
+      for (let band = cellOf(low); band <= cellOf(high); band++) appendTo(bands, band, edge);
     }
   }
   return { names, level, bands, box: [west, south, east, north] as const };

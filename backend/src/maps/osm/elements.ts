@@ -25,7 +25,7 @@ export interface OsmRelation {
 export type OsmElement = OsmNode | OsmWay | OsmRelation;
 
 /** A file's first block. Its box is in nanodegrees. */
-export interface OsmHeader {
+interface OsmHeader {
   type?: undefined;
   bbox: { left: number; right: number; top: number; bottom: number } | null;
 }
