@@ -22,6 +22,7 @@ test.each([
   ['SMTP_URL', 'hunter2.example.com'],
   ['DATABASE_URL', 'mysql://root:hunter2@localhost/app'],
   ['SUPPORT_AGENTS', 'agent@example.com, hunter2'],
+  ['TRUSTED_PROXIES', '127.0.0.1, hunter2.example.com'],
 ])('a bad %s is named without being repeated', (name, value) => {
   expect(() => readSettings('local', { [name]: value })).toThrow(
     new RegExp(`^${name}: (?!.*hunter2)`),
@@ -33,6 +34,12 @@ test('a list of agents is read as people type it', () => {
     SUPPORT_AGENTS: 'A@example.com, b@example.com;',
   });
   expect(SUPPORT_AGENTS).toEqual(['a@example.com', 'b@example.com']);
+});
+
+test('a proxy is named by its address or its range', () => {
+  const proxies = ['127.0.0.1', '::1', '192.0.2.0/24', '2001:db8::/32'];
+  const { TRUSTED_PROXIES } = readSettings('local', { TRUSTED_PROXIES: proxies.join(', ') });
+  expect(TRUSTED_PROXIES).toEqual(proxies);
 });
 
 test('a database can be named by its socket', () => {

@@ -16,6 +16,11 @@ const listOf = <Item extends z.ZodType<unknown, string>>(item: Item) =>
 const urlOf = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must look like ${example}` }).optional();
 
+const addressOrRange = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must be addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8',
+);
+
 const environmentSchema = z.object({
   PORT: z.coerce.number('must be a number').int().min(0).max(65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
@@ -31,7 +36,7 @@ const environmentSchema = z.object({
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: z.string().default('Multistop <no-reply@localhost>'),
   JWT_SECRET: z.string().min(32, 'must be at least 32 characters').optional(),
-  TRUSTED_PROXIES: listOf(z.string()),
+  TRUSTED_PROXIES: listOf(addressOrRange),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('warn'),
   SUPPORT_AGENTS: listOf(emailSchema),
   OPERATOR_NAME: z.string().optional(),
