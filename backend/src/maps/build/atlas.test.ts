@@ -46,6 +46,14 @@ it('takes the driving side from the country', async () => {
   expect((await compileAtlas(() => [extract])).facts.driveOn).toBe('left');
 });
 
+it('draws no road for a misspelt kind, even one that every object has as a property', async () => {
+  const { lines } = await compileAtlas(() => [
+    extract,
+    [way(6, [1, 3], { highway: 'constructor' })],
+  ]);
+  expect(lines.map(({ kind }) => kind)).toEqual(['major']);
+});
+
 it('refuses an extract with no streets, or out of order', async () => {
   await expect(compileAtlas(() => [[node(1, 0, 0)]])).rejects.toThrow('no streets');
   await expect(compileAtlas(() => [[node(2, 0, 0), node(1, 0, 0)]])).rejects.toThrow('order');

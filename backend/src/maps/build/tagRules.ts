@@ -3,22 +3,24 @@ import type { MapLine } from '../streetTiles';
 
 type Look = Pick<MapLine, 'kind' | 'fromZoom'>;
 
-const ROADS: Partial<Record<string, Look>> = {
-  motorway: { kind: 'major', fromZoom: 8 },
-  trunk: { kind: 'major', fromZoom: 8 },
-  primary: { kind: 'major', fromZoom: 9 },
-  secondary: { kind: 'major', fromZoom: 11 },
-  tertiary: { kind: 'minor', fromZoom: 12 },
-  unclassified: { kind: 'minor', fromZoom: 13 },
-  residential: { kind: 'minor', fromZoom: 13 },
-  living_street: { kind: 'minor', fromZoom: 13 },
-  road: { kind: 'minor', fromZoom: 13 },
-  pedestrian: { kind: 'service', fromZoom: 15 },
-  service: { kind: 'service', fromZoom: 15 },
-  track: { kind: 'service', fromZoom: 15 },
-};
+const ROADS = new Map(
+  Object.entries<Look>({
+    motorway: { kind: 'major', fromZoom: 8 },
+    trunk: { kind: 'major', fromZoom: 8 },
+    primary: { kind: 'major', fromZoom: 9 },
+    secondary: { kind: 'major', fromZoom: 11 },
+    tertiary: { kind: 'minor', fromZoom: 12 },
+    unclassified: { kind: 'minor', fromZoom: 13 },
+    residential: { kind: 'minor', fromZoom: 13 },
+    living_street: { kind: 'minor', fromZoom: 13 },
+    road: { kind: 'minor', fromZoom: 13 },
+    pedestrian: { kind: 'service', fromZoom: 15 },
+    service: { kind: 'service', fromZoom: 15 },
+    track: { kind: 'service', fromZoom: 15 },
+  }),
+);
 
-export const roadLook = ({ highway = '' }: Tags) => ROADS[highway.replace(/_link$/, '')];
+export const roadLook = ({ highway = '' }: Tags) => ROADS.get(highway.replace(/_link$/, ''));
 
 export function waterLook({ natural, waterway }: Tags): Look | undefined {
   if (natural === 'coastline') return { kind: 'water', fromZoom: 8 };
