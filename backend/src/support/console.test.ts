@@ -29,10 +29,14 @@ const signedIn = await browser().submit('/support/sign-in', {
 const cookies = { [signedIn.cookies[0].name]: signedIn.cookies[0].value };
 const agent = browser(backend, cookies);
 
+const messageRecord = (body) => ({
+  kind: 'message',
+  data: { id: randomUUID(), body, fromAgent: false, sentAt: 1, updatedAt: 1 },
+});
+
 async function driverWhoWrote(body) {
   const driver = await backend.signIn();
-  const data = { id: randomUUID(), body, fromAgent: false, sentAt: 1, updatedAt: 1 };
-  await driver.post('/sync', { records: [{ kind: 'message', data }] });
+  await driver.post('/sync', { records: [messageRecord(body)] });
   const messages = async () => (await driver.get('/sync')).json().records.map(({ data }) => data);
   return { ...driver, messages, thread: `/support/threads/${driver.user.id}` };
 }
@@ -54,6 +58,20 @@ test('a reply reaches that driver alone, once, and the thread drops below those 
   expect((await agent.get('/support')).body).toMatch(
     RegExp(`${waiting.user.email}.*Awaits a reply.*${driver.user.email}.*Answered`, 's'),
   );
+});
+
+test('a very long thread comes in pages, the latest first, with no message left out', async () => {
+  const driver = await driverWhoWrote('Note 0.');
+  const notes = Array.from({ length: 251 }, (_, n) => `Note ${n}.`);
+  await driver.post('/sync', { records: notes.slice(1).map(messageRecord) });
+  const [latest, earlier] = [
+    (await agent.get(driver.thread)).body,
+    (await agent.get(`${driver.thread}?page=2`)).body,
+  ];
+  expect(latest.match(/Note \d+\./g)).toEqual(notes.slice(-200));
+  expect(latest).toContain(`href="${driver.thread}?page=2"`);
+  expect(earlier.match(/Note \d+\./g)).toEqual(notes.slice(0, -200));
+  expect(earlier).not.toContain('?page=3');
 });
 
 test('markup in a message stays text, and a refused reply is kept in the form', async () => {

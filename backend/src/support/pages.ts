@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ChatMessage } from '@multistop/core/model';
 import { html, Markup, wholePage } from '../http/html';
-import { THREADS_PER_PAGE, type Thread } from './threads';
+import { MESSAGES_PER_PAGE, THREADS_PER_PAGE, type Thread } from './threads';
 
 const STYLE = new Markup(`<style>
   body { margin: 0; background: #F8FAFC; color: #1E293B; font: 15px/1.45 system-ui, sans-serif; }
@@ -97,14 +97,19 @@ const messageItem = ({ body, fromAgent, sentAt }: ChatMessage) =>
     <p>${body}</p>
   </li>`;
 
+const earlierMessages = (userId: string, pageNumber: number) =>
+  html`<a href="/support/threads/${userId}?page=${String(pageNumber + 1)}">Earlier messages</a>`;
+
 export const threadPage = (
   { userId, email }: Thread,
   messages: ChatMessage[],
+  pageNumber: number,
   unsent?: { body: string; problem?: string },
 ) =>
   page(
     html`${NAVIGATION}
       <h1>${email}</h1>
+      ${messages.length === MESSAGES_PER_PAGE && earlierMessages(userId, pageNumber)}
       <ul>
         ${messages.map(messageItem)}
       </ul>

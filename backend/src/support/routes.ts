@@ -15,7 +15,7 @@ import { findThread, listThreads, messagesOf, postReply } from './threads';
 /** A driver's bearer token means nothing here; the console has its own guard. */
 const config = { public: true };
 
-const listQuery = z.object({ page: z.coerce.number().int().min(1).max(1e6).default(1) });
+const pageQuery = z.object({ page: z.coerce.number().int().min(1).max(1e6).default(1) });
 const threadParams = z.object({ userId: z.uuid() });
 const signInForm = codeRequestSchema.extend({ code: z.string() });
 const replyForm = z.object({ id: z.uuid(), body: z.string() });
@@ -59,7 +59,7 @@ export const supportConsole: FeaturePlugin<Parts> = async (app, { db, codes, ...
     return thread;
   }
 
-  app.get('/support', { config, schema: { querystring: listQuery } }, async (request, reply) => {
+  app.get('/support', { config, schema: { querystring: pageQuery } }, async (request, reply) => {
     if (!(await pass.isHeldBy(request))) return show(reply, emailPage());
     const { page } = request.query;
     return show(reply, threadListPage(await listThreads(db, page), page));
@@ -97,10 +97,11 @@ export const supportConsole: FeaturePlugin<Parts> = async (app, { db, codes, ...
 
   app.get(
     '/support/threads/:userId',
-    { config, schema: { params: threadParams } },
+    { config, schema: { params: threadParams, querystring: pageQuery } },
     async (request, reply) => {
       const thread = await openThread(request, request.params.userId);
-      return show(reply, threadPage(thread, await messagesOf(db, thread.userId)));
+      const { page } = request.query;
+      return show(reply, threadPage(thread, await messagesOf(db, thread.userId, page), page));
     },
   );
 
@@ -113,8 +114,8 @@ export const supportConsole: FeaturePlugin<Parts> = async (app, { db, codes, ...
       const { data: body, error } = chatMessageSchema.shape.body.safeParse(typed);
       if (!body) {
         const unsent = { body: typed, problem: error?.issues[0]?.message };
-        const messages = await messagesOf(db, thread.userId);
-        return show(reply.status(400), threadPage(thread, messages, unsent));
+        const messages = await messagesOf(db, thread.userId, 1);
+        return show(reply.status(400), threadPage(thread, messages, 1, unsent));
       }
       await postReply(db, thread.userId, request.body.id, body);
       return reply.redirect(`/support/threads/${thread.userId}#reply`, 303);

@@ -7,6 +7,7 @@ import { pushRecords } from '../sync/push';
 import { syncAccounts, syncRecords } from '../sync/tables';
 
 export const THREADS_PER_PAGE = 50;
+export const MESSAGES_PER_PAGE = 200;
 
 export interface Thread {
   userId: string;
@@ -41,7 +42,12 @@ export async function findThread(db: Database, userId: string): Promise<Thread |
   return thread;
 }
 
-export async function messagesOf(db: Database, userId: string): Promise<ChatMessage[]> {
+/** The first page holds the latest messages, and each page reads oldest first. */
+export async function messagesOf(
+  db: Database,
+  userId: string,
+  page: number,
+): Promise<ChatMessage[]> {
   const rows = await db
     .select({ body: syncRecords.body })
     .from(syncRecords)
@@ -52,8 +58,10 @@ export async function messagesOf(db: Database, userId: string): Promise<ChatMess
         like(syncRecords.key, 'message:%'),
       ),
     )
-    .orderBy(syncRecords.version);
-  return rows.map(({ body }) => (JSON.parse(body) as { data: ChatMessage }).data);
+    .orderBy(desc(syncRecords.version))
+    .limit(MESSAGES_PER_PAGE)
+    .offset((page - 1) * MESSAGES_PER_PAGE);
+  return rows.reverse().map(({ body }) => (JSON.parse(body) as { data: ChatMessage }).data);
 }
 
 /** Repeating it with the same id adds nothing. */
