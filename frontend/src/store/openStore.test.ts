@@ -59,6 +59,25 @@ it("keeps 20,000 stops in 100 routes across a restart, within Android's limits",
   expect(disk.writtenBytes).toBeLessThan(disk.usedBytes / 50);
 });
 
+it('parses and rewrites only the stops that are used after a restart', async () => {
+  const first = await openStore(keyValue);
+  const [driven] = [addRoute(first.store, 3, 'Driven'), addRoute(first.store, 3, 'Filed away')];
+  await first.persistor.flush();
+
+  const parse = jest.spyOn(JSON, 'parse');
+  const { store, persistor } = await openStore(keyValue);
+  const before = new Set(disk.values.keys());
+  finishFirst(store, driven);
+  await persistor.flush();
+  const parsed = parse.mock.calls.join();
+  parse.mockRestore();
+
+  expect([parsed.includes('Driven'), parsed.includes('Filed away')]).toEqual([true, false]);
+  const written = [...disk.values].filter(([key]) => !before.has(key)).join();
+  expect([written.includes('"done"'), written.includes('Springfield')]).toEqual([true, false]);
+  expect(await restart()).toEqual(store.getState().replica);
+});
+
 it('keeps one route that is larger than a value may be, emoji and all', async () => {
   const { store, persistor } = await openStore(keyValue);
   addRoute(store, 5000, '📦'.repeat(250));

@@ -1,11 +1,11 @@
-import { lineupOf, routeStatus } from '@multistop/core/route';
+import { lineupOf, routeStatus, setLocked } from '@multistop/core/route';
 import { unsyncedCount } from '@multistop/core/sync';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { keyValue } from '@/src/services/storage/keyValue';
 import { selectGateAccess } from './billing';
 import version1 from './fixtures/store-v1.json';
 import { openStore } from './openStore';
-import { selectRoutes, selectTerritoryOf } from './routes';
+import { editRoute, selectRoutes, selectTerritoryOf } from './routes';
 
 // A fixture is what the app left in its storage. Add one for each new version; never edit one.
 it('opens a store of version 1 whole: a Pro driver, mid-route, with a Done still to sync', async () => {
@@ -27,4 +27,10 @@ it('opens a store of version 1 whole: a Pro driver, mid-route, with a Done still
     ['90 Orchard Street, Alder Ford', true],
   ]);
   expect(unsyncedCount(state.replica)).toBe(1);
+
+  store.dispatch(editRoute(doc.route.id, (current) => setLocked(current, true)));
+  await persistor.flush();
+  const reopened = await openStore(keyValue);
+  await reopened.persistor.flush();
+  expect(reopened.store.getState().replica).toEqual(store.getState().replica);
 });

@@ -1,56 +1,13 @@
 import { createMigrate, type MigrationManifest, type PersistedState } from 'redux-persist';
 import type { KeyValueStore } from './KeyValueStore';
 import { openShardFile, type Shards } from './shardFile';
+import { fromShards, toShards, type Tree } from './stateShards';
 
 /** To change what is stored, raise this and add the step from the version before to MIGRATIONS. */
 export const STORE_VERSION = 1;
 const MIGRATIONS: MigrationManifest = {};
 
 const RETRY_MS = 3000;
-
-type Tree = Record<string, unknown>;
-
-/** Tables that are stored an entry at a time, so that a tap rewrites one route and not all. */
-const SPLIT = new Set([
-  'replica',
-  'replica/routes',
-  'replica/outbox',
-  'replica/waiting',
-  'replica/importJobs',
-]);
-const EMPTY_TABLE = {};
-
-const isRoute = (name: string) => /^replica\/routes\/[^/]+$/.test(name);
-
-/** A route's stops are most of it and a Done doesn't change them, so they are stored apart. */
-const withoutStops = new WeakMap<Tree, Tree>();
-
-function toShards(tree: Tree, prefix = '', shards: Shards = new Map()): Shards {
-  for (const [key, value] of Object.entries(tree)) {
-    const name = prefix + key;
-    const branch = value as Tree;
-    if (SPLIT.has(name)) toShards(branch, `${name}/`, shards.set(name, EMPTY_TABLE));
-    else if (isRoute(name)) {
-      if (!withoutStops.has(branch)) withoutStops.set(branch, { ...branch, stops: EMPTY_TABLE });
-      shards.set(name, withoutStops.get(branch)).set(`${name}/stops`, branch.stops);
-    } else shards.set(name, value);
-  }
-  return shards;
-}
-
-/** A table's shard precedes those of its entries. */
-function fromShards(shards: Shards): Tree {
-  const root: Tree = {};
-  for (const [name, value] of shards) {
-    const path = name.split('/');
-    const key = path.pop() ?? name;
-    const table = path.reduce((tree, step) => tree[step] as Tree, root);
-    if (SPLIT.has(name)) table[key] = {};
-    else if (isRoute(name)) withoutStops.set((table[key] = { ...(value as Tree) }), value as Tree);
-    else table[key] = value;
-  }
-  return root;
-}
 
 export class NewerStoreError extends Error {}
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Entry, KeyValueStore } from './KeyValueStore';
+import { SavedJson } from './savedJson';
 
 /** Named JSON values. One that is the same object as last time is not written again. */
 export type Shards = Map<string, unknown>;
@@ -49,9 +50,14 @@ export async function openShardFile(store: KeyValueStore) {
   const liveKeys = listed.flatMap(({ keys }) => keys);
   const texts = await store.getMany(liveKeys);
   if (texts.includes(null)) throw new Error('Part of the saved data is missing.');
-  let stored: Shards = new Map(
-    listed.map(({ name, keys }) => [name, JSON.parse(texts.splice(0, keys.length).join(''))]),
+  const saved = new Map(
+    listed.map(({ name, keys }) => [name, new SavedJson(texts.splice(0, keys.length).join(''))]),
   );
+  let stored: Shards = saved;
+  const isStored = (name: string, value: unknown) => {
+    const held = stored.get(name);
+    return held === value || (held instanceof SavedJson && held.gave(value));
+  };
 
   // Pieces that a killed app left behind; they go after the next save.
   const live = new Set([INDEX_KEY, ...liveKeys]);
@@ -64,7 +70,7 @@ export async function openShardFile(store: KeyValueStore) {
     const entries: Entry[] = [];
     for (const [name, value] of shards) {
       const at = index.shards[name];
-      if (at && stored.get(name) === value) {
+      if (at && isStored(name, value)) {
         next.shards[name] = at;
         continue;
       }
@@ -86,7 +92,7 @@ export async function openShardFile(store: KeyValueStore) {
     garbage.clear();
   }
 
-  return { shards: stored, write };
+  return { shards: saved, write };
 }
 
 const ownKeys = async (store: KeyValueStore) =>

@@ -14,8 +14,6 @@ const AFTER_EDIT_MS = 500;
 const CHAT_POLL_MS = 3000;
 const IDLE_POLL_MS = 60_000;
 
-/** Whose changes can be exchanged now, if anyone's. */
-
 /** Keeps the replica and the server in step until the returned function is called. */
 export function startSync(store: AppStore): () => void {
   let stopped = false;

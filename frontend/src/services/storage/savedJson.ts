@@ -1,0 +1,23 @@
+/** A value as storage gave it. It is parsed on first use, since most of the history is never opened. */
+export class SavedJson {
+  private parsed: unknown;
+
+  constructor(private text: string | null) {}
+
+  read(): unknown {
+    if (this.text !== null) {
+      this.parsed = JSON.parse(this.text);
+      this.text = null;
+    }
+    return this.parsed;
+  }
+
+  /** Whether `value` is the very one that `read` gave. */
+  gave(value: unknown): boolean {
+    return this.text === null && value === this.parsed;
+  }
+
+  toJSON(): unknown {
+    return this.read();
+  }
+}
