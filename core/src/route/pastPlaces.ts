@@ -1,43 +1,43 @@
-import type { FoundPlace, RouteDoc } from '../model';
+import type { FoundPlace, Place, RouteDoc } from '../model';
+import { remembered } from './remembered';
 
+const LIMIT = 8;
+
+/** Folded words, each after a space, so that a word's beginning is a substring search. */
 const wordsOf = (text: string) =>
-  text
+  ` ${text}`
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .split(/[\s,.]+/)
-    .filter(Boolean);
+    .replace(/[\s,.]+/g, ' ');
 
-export interface PastPlace {
-  place: FoundPlace;
-  /** Its folded words, each after a space, so that a word's beginning is a substring search. */
-  words: string;
-}
+const pastPlace = ({ address, lat, lon, approximate }: Place & { approximate?: boolean }) => ({
+  place: { address, lat, lon, precision: approximate ? 'street' : 'address' } satisfies FoundPlace,
+  words: wordsOf(address),
+});
 
-/** Each address that the driver has used, latest route first. */
-export function indexPastPlaces(docs: RouteDoc[]): PastPlace[] {
-  const byAddress = new Map<string, PastPlace>();
-  const add = ({ address, lat, lon }: Omit<FoundPlace, 'precision'>, approximate: boolean) => {
-    if (byAddress.has(address)) return;
-    byAddress.set(address, {
-      place: { address, lat, lon, precision: approximate ? 'street' : 'address' },
-      words: ` ${wordsOf(address).join(' ')}`,
-    });
-  };
-  for (const { route, stops } of [...docs].sort((a, b) => b.route.createdAt - a.route.createdAt)) {
-    for (const stop of Object.values(stops)) add(stop, stop.approximate);
-    if (route.start) add(route.start, false);
-    if (route.end) add(route.end, false);
+const placesOfStops = remembered((stops: RouteDoc['stops']) => Object.values(stops).map(pastPlace));
+
+const placesIn = ({ route, stops }: RouteDoc) =>
+  placesOfStops(stops).concat([route.start, route.end].flatMap((at) => (at ? pastPlace(at) : [])));
+
+/**
+ * Addresses that the driver has used, in the order of `docs`. A year of routes takes too long for
+ * one frame, so `mayGoOn` is awaited before each route, and can end the search.
+ */
+export async function findPastPlaces(
+  docs: RouteDoc[],
+  query: string,
+  mayGoOn: () => Promise<boolean>,
+): Promise<FoundPlace[]> {
+  const beginnings = wordsOf(query).match(/ \S+/g);
+  const found = new Map<string, FoundPlace>();
+  for (const doc of docs) {
+    if (!beginnings || found.size >= LIMIT || !(await mayGoOn())) break;
+    for (const { place, words } of placesIn(doc)) {
+      const matches = beginnings.every((beginning) => words.includes(beginning));
+      if (matches && !found.has(place.address)) found.set(place.address, place);
+    }
   }
-  return [...byAddress.values()];
-}
-
-export function searchPastPlaces(index: PastPlace[], query: string, limit: number): FoundPlace[] {
-  const beginnings = wordsOf(query).map((word) => ` ${word}`);
-  const found: FoundPlace[] = [];
-  for (const { place, words } of beginnings.length > 0 ? index : []) {
-    if (beginnings.every((beginning) => words.includes(beginning))) found.push(place);
-    if (found.length === limit) break;
-  }
-  return found;
+  return [...found.values()].slice(0, LIMIT);
 }

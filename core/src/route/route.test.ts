@@ -150,11 +150,13 @@ describe('finding a place without the backend', () => {
     ['12, 34', null],
   ])('reads %s', (text, point) => expect(rules.parseCoordinates(text)).toEqual(point));
 
-  it('matches addresses used before by the beginnings of their words', () => {
+  it('matches addresses used before by the beginnings of their words', async () => {
     const doc = sampleRoute([{ ...minutesAway(9), address: 'Mühlegarten 4, Ruggell' }]);
-    const index = rules.indexPastPlaces([doc, doc]);
-    expect(rules.searchPastPlaces(index, '4 muhle', 5)).toMatchObject([{ lon: 0.09 }]);
-    expect(rules.searchPastPlaces(index, 'garten', 5)).toEqual([]);
+    const find = (query, goOn = true) => rules.findPastPlaces([doc, doc], query, async () => goOn);
+    expect(await find('4 muhle')).toMatchObject([{ lon: 0.09 }]);
+    expect(await find('garten')).toEqual([]);
+    expect(await find(', ')).toEqual([]);
+    expect(await find('4 muhle', false)).toEqual([]);
   });
 });
 

@@ -1,22 +1,13 @@
 import type { FoundPlace, Point } from '@multistop/core/model';
-import {
-  indexPastPlaces,
-  parseCoordinates,
-  placeAt,
-  searchPastPlaces,
-} from '@multistop/core/route';
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { parseCoordinates, placeAt } from '@multistop/core/route';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { searchPlaces } from '@/src/api/geography';
-import { useAppSelector } from '@/src/store/hooks';
-import { selectRoutes } from '@/src/store/routes';
+import { useAppDispatch, useAppSelector } from '@/src/store/hooks';
+import { searchPastPlaces } from '@/src/store/pastPlaces';
 
 const TYPING_PAUSE_MS = 90;
 /** On one bar of signal, offer the addresses used before while the search goes on. */
 const PATIENCE_MS = 1500;
-const PAST_LIMIT = 8;
-
-const selectPastPlaces = createSelector(selectRoutes, indexPastPlaces, { memoize: lruMemoize });
 
 export interface AddressSearch {
   places: FoundPlace[];
@@ -28,12 +19,16 @@ const IDLE: AddressSearch = { places: [], state: 'idle' };
 
 export function useAddressSearch(text: string, near: Point | undefined): AddressSearch {
   const query = text.trim();
+  const dispatch = useAppDispatch();
   const online = useAppSelector((state) => state.device.online);
   // `places` is null when no reply came in time.
   const [reply, setReply] = useState<{ query: string; places: FoundPlace[] | null } | null>(null);
+  const [past, setPast] = useState<FoundPlace[] | null>(null);
   const typedPoint = useMemo(() => parseCoordinates(query), [query]);
   const asks = query !== '' && !typedPoint;
+  const unanswered = asks && (!online || reply?.places === null);
   if (!asks && reply) setReply(null);
+  if (!unanswered && past) setPast(null);
 
   const ask = useEffectEvent((signal: AbortSignal) => searchPlaces(query, near, signal));
   useEffect(() => {
@@ -55,18 +50,24 @@ export function useAddressSearch(text: string, near: Point | undefined): Address
     };
   }, [asks, online, query]);
 
-  const unanswered = asks && (!online || reply?.places === null);
-  const past = useAppSelector((state) => (unanswered ? selectPastPlaces(state) : null));
+  useEffect(() => {
+    if (!unanswered) return;
+    const looking = new AbortController();
+    void dispatch(searchPastPlaces(query, looking.signal)).then((places) => {
+      if (!looking.signal.aborted) setPast(places);
+    });
+    return () => looking.abort();
+  }, [dispatch, query, unanswered]);
 
   return useMemo(() => {
     if (typedPoint) {
       return { places: [{ ...placeAt(typedPoint), precision: 'address' }], state: 'answered' };
     }
     if (!asks) return IDLE;
-    if (past) return { places: searchPastPlaces(past, query, PAST_LIMIT), state: 'past' };
+    if (past) return { places: past, state: 'past' };
     return {
       places: reply?.places ?? [],
-      state: reply?.query === query ? 'answered' : 'searching',
+      state: !unanswered && reply?.query === query ? 'answered' : 'searching',
     };
-  }, [asks, past, query, reply, typedPoint]);
+  }, [asks, past, query, reply, typedPoint, unanswered]);
 }
