@@ -20,13 +20,14 @@ export const reversal = (i: number, j: number): Move => ({
   flipSecond: false,
 });
 
-export const exchange = (
-  i: number,
-  j: number,
-  k: number,
-  flipFirst = false,
-  flipSecond = false,
-): Move => ({ i, j, k, swap: true, flipFirst, flipSecond });
+export const exchange = (i: number, j: number, k: number): Move => ({
+  i,
+  j,
+  k,
+  swap: true,
+  flipFirst: false,
+  flipSecond: false,
+});
 
 export const doubleReversal = (i: number, j: number, k: number): Move => ({
   i,

@@ -1,26 +1,5 @@
 import type { Points } from './problem';
-
-/** Keeps the `capacity` nodes with the lowest scores, lowest first. */
-export class Shortlist {
-  readonly nodes: number[] = [];
-  /** Only a score below this can still enter. */
-  bar = Infinity;
-  private readonly scores: number[] = [];
-
-  constructor(private readonly capacity: number) {}
-
-  add(node: number, score: number): void {
-    const { nodes, scores, capacity } = this;
-    let place = nodes.length < capacity ? nodes.length : capacity - 1;
-    for (; place > 0 && scores[place - 1]! > score; place--) {
-      nodes[place] = nodes[place - 1]!;
-      scores[place] = scores[place - 1]!;
-    }
-    nodes[place] = node;
-    scores[place] = score;
-    if (nodes.length === capacity) this.bar = scores[capacity - 1]!;
-  }
-}
+import { Shortlist } from './shortlist';
 
 /** Finds the `count` points nearest to one of the first `size`, nearest first. */
 export function nearestFinder(

@@ -1,5 +1,6 @@
-import { nearestFinder, Shortlist } from './nearest';
-import { stopsOf, type Problem } from './problem';
+import { nearestFinder } from './nearest';
+import { stopsOf, type Problem, type Travel } from './problem';
+import { Shortlist } from './shortlist';
 import type { Work } from './work';
 
 /** Up to this many stops every pair is priced. Above it `points` choose the pairs, if given. */
@@ -15,6 +16,7 @@ const WAIT_WEIGHT = 0.2;
 /** The likeliest successors of one node, and the legs to them, shortest first. */
 export interface Neighbours {
   nodes: number[];
+  /** Ends with an extra `Infinity`, at which every scan for a shorter leg stops. */
   legs: number[];
 }
 
@@ -28,13 +30,17 @@ export function* findNeighbours(problem: Problem): Work<Neighbours[]> {
   const neighbours: Neighbours[] = [];
   for (let node = 0; node < end; node++) {
     const candidates = nearest ? [...nearest(node, NEAREST_PRICED), end] : everyone;
-    const nodes = likeliestAfter(problem, node, candidates);
-    nodes.sort((a, b) => travel(node, a) - travel(node, b));
-    neighbours.push({ nodes, legs: nodes.map((next) => travel(node, next)) });
+    neighbours.push(shortestFirst(travel, node, likeliestAfter(problem, node, candidates)));
     yield;
   }
-  neighbours.push({ nodes: [], legs: [] });
+  neighbours.push({ nodes: [], legs: [Infinity] });
   return neighbours;
+}
+
+function shortestFirst(travel: Travel, node: number, successors: number[]): Neighbours {
+  const sorted = new Shortlist(successors.length);
+  for (const next of successors) sorted.add(next, travel(node, next));
+  return { nodes: sorted.nodes, legs: [...sorted.scores, Infinity] };
 }
 
 /** Ranks by the leg plus the waiting or lateness that the two windows force (Vidal et al.). */

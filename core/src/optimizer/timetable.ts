@@ -13,8 +13,8 @@ const WAIT_WEIGHT = 1 - 2 ** -10;
  * back to its end, charged at `warpRate` a second (Nagata et al.), so one delay is counted once and
  * not at every later stop. At an infinite rate there are no warps, and the cost is the true one.
  *
- * Only stops with a window, the "timed" ones, are visited: the time between two of them is read
- * from running sums.
+ * Only stops with a window, the "timed" ones, are visited. Every other time is counted from the
+ * timed stop before it, so that a move leaves those further on as they are.
  */
 export class Timetable {
   warpRate = 1;
@@ -24,16 +24,16 @@ export class Timetable {
   warp = 0;
   readonly timedCount: number;
 
-  /** By position: driving and jobs before arriving, and how many timed stops come earlier. */
-  private readonly elapsed: Float64Array;
+  /** By position: how many timed stops come earlier, and the driving and jobs since the last. */
   private readonly timedBefore: Float64Array;
-  /** By timed stop, in tour order. */
+  private readonly sinceTimed: Float64Array;
+  /** By timed stop, in tour order. An approach is the stop's own `sinceTimed`. */
   private readonly timedAt: Float64Array;
+  private readonly approaches: Float64Array;
   private readonly opens: Float64Array;
   private readonly closes: Float64Array;
-  private readonly arrivals: Float64Array;
-  /** Sums over the timed stops before each one. The delay is waiting less warps. */
-  private readonly delays: Float64Array;
+  /** After that many timed stops: the clock, once the last has waited or warped, and the totals. */
+  private readonly clocks: Float64Array;
   private readonly penalties: Float64Array;
   private readonly warps: Float64Array;
   /** The arrays above share this one, so that a timetable is copied in a single native call. */
@@ -60,13 +60,13 @@ export class Timetable {
     const length = this.timedCount > 0 ? size + 1 : 0;
     this.state = new Float64Array(9 * length);
     const column = (index: number) => this.state.subarray(index * length, (index + 1) * length);
-    this.elapsed = column(0);
-    this.timedBefore = column(1);
+    this.timedBefore = column(0);
+    this.sinceTimed = column(1);
     this.timedAt = column(2);
-    this.opens = column(3);
-    this.closes = column(4);
-    this.arrivals = column(5);
-    this.delays = column(6);
+    this.approaches = column(3);
+    this.opens = column(4);
+    this.closes = column(5);
+    this.clocks = column(6);
     this.penalties = column(7);
     this.warps = column(8);
   }
@@ -81,65 +81,67 @@ export class Timetable {
   /** Retimes the tour, whose order is as it was up to position `kept` and from `resumed` on. */
   update(kept: number, resumed: number): void {
     if (this.timedCount === 0) return;
-    const { elapsed, timedBefore, timedAt, opens, closes, arrivals, isTimed } = this;
+    const { timedBefore, sinceTimed, timedAt, approaches, opens, closes, isTimed } = this;
     const { nodes, legs, last } = this.tour;
     const { service, earliest, latest } = this.problem;
     const firstChanged = timedBefore[kept + 1]!;
     let rank = firstChanged;
-    let time = elapsed[kept]!;
     let node = nodes[kept]!;
-    const before = elapsed[resumed]!;
-    for (let position = kept + 1; position <= resumed; position++) {
-      elapsed[position] = time += service[node]! + legs[position - 1]!;
+    let time = this.sinceLastWindow(kept);
+    for (let position = kept + 1; position <= last; position++) {
+      sinceTimed[position] = time += service[node]! + legs[position - 1]!;
       node = nodes[position]!;
-      if (isTimed[node] === 1) {
-        timedAt[rank] = position;
-        arrivals[rank] = time;
-        opens[rank] = earliest[node]!;
-        closes[rank++] = latest[node]!;
+      if (isTimed[node] === 0) {
+        timedBefore[position + 1] = rank;
+        continue;
       }
-      timedBefore[position + 1] = rank;
+      timedAt[rank] = position;
+      approaches[rank] = time;
+      opens[rank] = earliest[node]!;
+      closes[rank] = latest[node]!;
+      timedBefore[position + 1] = ++rank;
+      time = 0;
+      if (position >= resumed) break;
     }
-    const shift = time - before;
-    for (let position = resumed + 1; position <= last; position++) elapsed[position]! += shift;
-    for (; rank < this.timedCount; rank++) arrivals[rank]! += shift;
     this.updatePenalties(firstChanged);
   }
 
   private updatePenalties(first: number): void {
-    const { opens, closes, arrivals, delays, penalties, warps, timedCount } = this;
-    let delay = delays[first]!;
+    const { approaches, opens, closes, clocks, penalties, warps, timedCount } = this;
+    let clock = clocks[first]!;
     let warp = warps[first]!;
-    this.sum = penalties[first]!;
+    let penalty = (this.sum = penalties[first]!);
     for (let rank = first; rank < timedCount; rank++) {
-      const arrival = arrivals[rank]! + delay;
-      if (arrival < opens[rank]! || arrival > closes[rank]!) {
-        const shift = this.charge(rank, arrival);
-        delay += shift;
+      clock += approaches[rank]!;
+      if (clock < opens[rank]! || clock > closes[rank]!) {
+        const shift = this.charge(rank, clock);
+        clock += shift;
         if (shift < 0) warp -= shift;
+        penalty = this.sum;
       }
-      delays[rank + 1] = delay;
+      clocks[rank + 1] = clock;
       warps[rank + 1] = warp;
-      penalties[rank + 1] = this.sum;
+      penalties[rank + 1] = penalty;
     }
-    this.penalty = this.sum;
+    this.penalty = penalty;
     this.warp = warp;
   }
 
   /** The positions of the stops that are warped or late. */
   missedPositions(): number[] {
-    const { arrivals, delays, opens, closes, timedAt, timedCount } = this;
+    const { approaches, clocks, opens, closes, timedAt, timedCount } = this;
     const missed: number[] = [];
     for (let rank = 0; rank < timedCount; rank++) {
       const end = closes[rank]!;
-      if (arrivals[rank]! + delays[rank]! > end || opens[rank]! > end) missed.push(timedAt[rank]!);
+      if (clocks[rank]! + approaches[rank]! > end || opens[rank]! > end)
+        missed.push(timedAt[rank]!);
     }
     return missed;
   }
 
   /** The arrival at a position, before any waiting or warp there. */
   arrivalAt(position: number): number {
-    return this.elapsed[position]! + this.delays[this.timedBefore[position]!]!;
+    return this.clocks[this.timedBefore[position]!]! + this.sinceTimed[position]!;
   }
 
   /** The last position that the driver reaches by `time`. */
@@ -158,7 +160,7 @@ export class Timetable {
     if (this.timedCount === 0) return 0;
     const rank = this.timedBefore[i + 1]!;
     this.from = this.tour.nodes[i]!;
-    this.time = this.elapsed[i]! + this.delays[rank]!;
+    this.time = this.clocks[rank]! + this.sinceLastWindow(i);
     this.sum = this.penalties[rank]!;
     if (!swap) this.walk(i + 1, j, flipFirst, limit);
     if (j < k) this.walk(j + 1, k, flipSecond, limit);
@@ -174,45 +176,51 @@ export class Timetable {
   }
 
   private walkForwards(from: number, to: number, limit: number): void {
-    const { elapsed, timedBefore, arrivals, opens, closes, delays, penalties } = this;
+    const { timedBefore, approaches, opens, closes, clocks, penalties } = this;
     const { nodes } = this.tour;
-    let delay = this.arriveAt(nodes[from]!) - elapsed[from]!;
+    let clock = this.arriveAt(nodes[from]!) - this.sinceTimed[from]!;
     const end = timedBefore[to + 1]!;
     for (let rank = timedBefore[from]!; rank < end; rank++) {
-      const arrival = arrivals[rank]! + delay;
-      if (arrival >= opens[rank]! && arrival <= closes[rank]!) continue;
-      delay += this.charge(rank, arrival);
+      clock += approaches[rank]!;
+      if (clock >= opens[rank]! && clock <= closes[rank]!) continue;
+      clock += this.charge(rank, clock);
       if (this.sum >= limit) return;
-      if (delay === delays[rank + 1]) {
+      if (clock === clocks[rank + 1]) {
         // Back on the old schedule, so the rest of this stretch is as it was.
         this.sum += penalties[end]! - penalties[rank + 1]!;
-        delay = delays[end]!;
+        clock = clocks[end]!;
         break;
       }
     }
     this.from = nodes[to]!;
-    this.time = elapsed[to]! + delay;
+    this.time = clock + this.sinceLastWindow(to);
   }
 
   private walkBackwards(from: number, to: number, limit: number): void {
-    const { timedBefore, timedAt, opens, closes } = this;
+    const { timedBefore, timedAt, approaches, opens, closes } = this;
     let entry = this.arriveAt(this.tour.nodes[to]!);
+    let forwards = this.sinceLastWindow(to);
     for (let rank = timedBefore[to + 1]! - 1; rank >= timedBefore[from]!; rank--) {
-      const arrival = entry + this.timeBackwards(timedAt[rank]!, to);
+      const arrival = entry + forwards + this.extraBackwards(timedAt[rank]!, to);
+      forwards += approaches[rank]!;
       if (arrival >= opens[rank]! && arrival <= closes[rank]!) continue;
       entry += this.charge(rank, arrival);
       if (this.sum >= limit) return;
     }
     this.from = this.tour.nodes[from]!;
-    this.time = entry + this.timeBackwards(from, to);
+    this.time = entry + forwards - this.sinceTimed[from]! + this.extraBackwards(from, to);
   }
 
-  /** From arriving at position `to` until arriving at the earlier position `from`. */
-  private timeBackwards(from: number, to: number): number {
-    const { elapsed, tour } = this;
+  /** How much longer it is from arriving at `to` until arriving at `from` than the other way. */
+  private extraBackwards(from: number, to: number): number {
+    const { tour } = this;
     const { service } = this.problem;
-    const jobs = service[tour.nodes[to]!]! - service[tour.nodes[from]!]!;
-    return elapsed[to]! - elapsed[from]! + jobs + tour.reversalCost(from, to);
+    return service[tour.nodes[to]!]! - service[tour.nodes[from]!]! + tour.reversalCost(from, to);
+  }
+
+  /** Like `sinceTimed`, but counting a window at the position itself. */
+  private sinceLastWindow(position: number): number {
+    return this.isTimed[this.tour.nodes[position]!] === 1 ? 0 : this.sinceTimed[position]!;
   }
 
   private arriveAt(node: number): number {

@@ -17,9 +17,11 @@ export class Tour {
 
   /** The same legs, driven the other way. */
   private readonly backLegs: Int32Array;
-  /** The four arrays above share this one, so that a tour is copied in a single native call. */
+  /**
+   * The four arrays above and a spare one share this, so that tours are copied and segments are
+   * moved by native calls.
+   */
   private readonly state: Int32Array;
-  private readonly spare: Int32Array;
   private readonly travel: Travel;
   /** Running sums of back leg minus leg, which are up to date as far as `skewKnownTo`. */
   private readonly skew: Float64Array;
@@ -28,12 +30,12 @@ export class Tour {
   constructor({ size, travel }: Problem) {
     this.last = size - 1;
     this.travel = travel;
-    this.state = new Int32Array(4 * size);
-    this.nodes = this.state.subarray(0, size);
-    this.positions = this.state.subarray(size, 2 * size);
-    this.legs = this.state.subarray(2 * size, 3 * size);
-    this.backLegs = this.state.subarray(3 * size);
-    this.spare = new Int32Array(size);
+    this.state = new Int32Array(5 * size);
+    const column = (index: number) => this.state.subarray(index * size, (index + 1) * size);
+    this.nodes = column(0);
+    this.legs = column(1);
+    this.backLegs = column(2);
+    this.positions = column(3);
     this.skew = new Float64Array(size);
   }
 
@@ -97,11 +99,7 @@ export class Tour {
     if (flipSecond) this.driving += this.reversalCost(j + 1, k);
     if (flipFirst) this.flip(i + 1, j);
     if (flipSecond) this.flip(j + 1, k);
-    if (swap) {
-      this.rotate(this.nodes, i + 1, j + 1, k + 1);
-      this.rotate(legs, i + 1, j + 1, k + 1);
-      this.rotate(this.backLegs, i + 1, j + 1, k + 1);
-    }
+    if (swap) this.rotate(i + 1, j + 1, k + 1);
     this.driving += this.link(i) + this.link(k) + (j < k ? this.link(swap ? i + k - j : j) : 0);
     this.indexPositions(i + 1, k);
     if (i < this.skewKnownTo) this.skewKnownTo = i;
@@ -123,11 +121,16 @@ export class Tour {
     }
   }
 
-  /** Moves the values from `middle` up to `end` in front of those from `start`. */
-  private rotate(values: Int32Array, start: number, middle: number, end: number): void {
-    this.spare.set(values);
-    values.set(this.spare.subarray(middle, end), start);
-    values.set(this.spare.subarray(start, middle), start + end - middle);
+  /** Moves the nodes and legs from `middle` up to `end` in front of those from `start`. */
+  private rotate(start: number, middle: number, end: number): void {
+    const { state } = this;
+    const size = this.last + 1;
+    const spare = 4 * size;
+    for (let column = 0; column < 3 * size; column += size) {
+      state.copyWithin(spare, column + start, column + middle);
+      state.copyWithin(column + start, column + middle, column + end);
+      state.copyWithin(column + start + end - middle, spare, spare + middle - start);
+    }
   }
 
   /** Prices the leg that leaves `position`, in both directions. */

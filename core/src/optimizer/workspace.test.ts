@@ -8,8 +8,8 @@ import { LATE_STOP_PENALTY } from './timetable';
 const shapes = [
   (i, j) => reversal(i, j),
   (i, j, k) => exchange(i, j, k),
-  (i, j, k) => exchange(i, j, k, true, false),
-  (i, j, k) => exchange(i, j, k, false, true),
+  (i, j, k) => ({ ...exchange(i, j, k), flipFirst: true }),
+  (i, j, k) => ({ ...exchange(i, j, k), flipSecond: true }),
   doubleReversal,
 ];
 

@@ -15,14 +15,14 @@ export function flipSegment(workspace: Workspace, node: number): boolean {
     const x = positions[node]! - side;
     if (x < 0 || x === last) continue;
     const loose = nodes[x + 1 - side]!;
-    for (let a = 0; a < first.legs.length && first.legs[a]! < legs[x]!; a++) {
+    for (let a = 0; first.legs[a]! < legs[x]!; a++) {
       const y = positions[first.nodes[a]!]! - 1 + side;
       if (y === x || y === last) continue;
       const credit = legs[x]! - first.legs[a]! + legs[y]!;
       const { nodes: secondNodes, legs: secondLegs } = neighbours[nodes[y + side]!]!;
       const tail = side === 0 ? x : y;
       const head = side === 0 ? y : x;
-      for (let b = 0; b < secondLegs.length && secondLegs[b]! < credit; b++) {
+      for (let b = 0; secondLegs[b]! < credit; b++) {
         const z = positions[secondNodes[b]!]! - side;
         if (z === last || !inLapOrder(tail, head, z)) continue;
         if (credit - secondLegs[b]! + legs[z]! <= travel(nodes[z + 1 - side]!, loose)) continue;
@@ -38,6 +38,6 @@ export function flipSegment(workspace: Workspace, node: number): boolean {
 function reconnection(tail: number, head: number, third: number): Move {
   if (tail > head) return doubleReversal(head, third, tail);
   return third > head
-    ? exchange(tail, head, third, true, false)
-    : exchange(third, tail, head, false, true);
+    ? { ...exchange(tail, head, third), flipFirst: true }
+    : { ...exchange(third, tail, head), flipSecond: true };
 }

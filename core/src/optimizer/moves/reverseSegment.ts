@@ -5,19 +5,24 @@ import type { Workspace } from '../workspace';
 export function reverseSegment(workspace: Workspace, node: number): boolean {
   const { nodes, positions, legs, last } = workspace.tour;
   const { travel } = workspace.problem;
-  const near = workspace.neighbours[node]!;
+  const { nodes: nearNodes, legs: nearLegs } = workspace.neighbours[node]!;
   // Side 0 cuts after both nodes, and side 1 before both.
   for (let side = 0; side < 2; side++) {
     const x = positions[node]! - side;
     if (x < 0 || x === last) continue;
-    for (let a = 0; a < near.legs.length && near.legs[a]! < legs[x]!; a++) {
-      const y = positions[near.nodes[a]!]! - side;
-      const i = x < y ? x : y;
-      const j = x < y ? y : x;
-      if (j === last || j - i < 2) continue;
+    const leg = legs[x]!;
+    const loose = nodes[x + 1 - side]!;
+    for (let a = 0, gain; (gain = leg - nearLegs[a]!) > 0; a++) {
+      const near = nearNodes[a]!;
+      const y = positions[near]! - side;
+      if (y === last || (y > x - 2 && y < x + 2)) continue;
+      const otherLoose = nodes[y + 1 - side]!;
       const saving =
-        legs[i]! + legs[j]! - travel(nodes[i]!, nodes[j]!) - travel(nodes[i + 1]!, nodes[j + 1]!);
-      if (saving > 0 && workspace.attempt(reversal(i, j), saving)) return true;
+        x < y
+          ? gain + legs[y]! - travel(loose, otherLoose)
+          : leg + legs[y]! - travel(otherLoose, loose) - travel(near, node);
+      if (saving > 0 && workspace.attempt(x < y ? reversal(x, y) : reversal(y, x), saving))
+        return true;
     }
   }
   return false;

@@ -11,15 +11,18 @@ export function swapSegments(workspace: Workspace, node: number): boolean {
   const { neighbours } = workspace;
   const { travel } = workspace.problem;
   const x = positions[node]!;
-  const first = neighbours[node]!;
-  for (let a = 0; a < first.legs.length && first.legs[a]! < legs[x]!; a++) {
-    const y = positions[first.nodes[a]!]! - 1;
-    const credit = legs[x]! - first.legs[a]! + legs[y]!;
+  const leg = legs[x]!;
+  const next = nodes[x + 1]!;
+  const { nodes: firstNodes, legs: firstLegs } = neighbours[node]!;
+  for (let a = 0, firstGain; (firstGain = leg - firstLegs[a]!) > 0; a++) {
+    const y = positions[firstNodes[a]!]! - 1;
+    const credit = firstGain + legs[y]!;
     const { nodes: secondNodes, legs: secondLegs } = neighbours[nodes[y]!]!;
-    for (let b = 0; b < secondLegs.length && secondLegs[b]! < credit; b++) {
+    for (let b = 0, secondGain; (secondGain = credit - secondLegs[b]!) > 0; b++) {
       const z = positions[secondNodes[b]!]! - 1;
+      // `inLapOrder`, written out because this is the search's hottest loop.
       if (x < y ? z >= x && z <= y : z >= x || z <= y) continue;
-      const saving = credit - secondLegs[b]! + legs[z]! - travel(nodes[z]!, nodes[x + 1]!);
+      const saving = secondGain + legs[z]! - travel(nodes[z]!, next);
       if (saving > 0 && workspace.attempt(exchangeOnLap(x, y, z), saving)) return true;
     }
   }
