@@ -40,7 +40,6 @@ function chooseSeparator(text: string): string {
 
 export function readDelimited(bytes: Uint8Array): Sheet {
   const text = decodeText(bytes).replace(/\r\r?\n|\r/g, '\n');
-  if (text.includes('\0')) throw wrongKind('neither text nor a workbook');
   if (/^\s*(<[!?a-z]|\[\s*[[{]|\{\s*["\\])/i.test(text)) throw wrongKind('a document, not a table');
   const delimiter = chooseSeparator(text);
   const rows: SheetRow[] = [];

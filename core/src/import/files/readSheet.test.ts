@@ -1,3 +1,4 @@
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import JSZip from 'jszip';
 import { describe, expect, it } from 'vitest';
 import { workbookOf } from '../../../testing/sampleFiles';
@@ -51,10 +52,45 @@ describe('text', () => {
     expect((await open(list)).rows[0].cells).toEqual(['Café']);
   });
 
-  it.each([0, 1, 2])('decodes UTF-8 wherever its sample ends (%i)', async (shift) => {
+  it.each([0, 1, 2])('decodes a long run of UTF-8 symbols (%i)', async (shift) => {
     const cell = `é${'x'.repeat(shift)}${'€'.repeat(500)}`;
     expect((await open(`Address\n${cell}`)).rows[0].cells).toEqual([cell]);
   });
+
+  const savedAs = (encoding, cells) =>
+    createSinglebyteEncoder(encoding)(`Name;Address\r\n${cells.join(';')}`);
+  const NOT_WESTERN = [
+    ['windows-1250', 'Michał Wąsik', 'Długa 4, Łódź'],
+    ['windows-1250', 'Jiří Dvořák', 'Náměstí Míru 7'],
+    ['windows-1250', 'Szőke Ernő', 'Petőfi utca 3, Győr'],
+    ['windows-1251', 'Иван Петров', 'улица Ленина 5'],
+    ['windows-1253', 'Νίκος Παππάς', 'Ερμού 12, Αθήνα'],
+    ['windows-1254', 'Ayşe Yılmaz', 'Bağdat Caddesi 9'],
+    ['windows-1257', 'Jānis Bērziņš', 'Raiņa bulvāris 2'],
+  ];
+
+  it.each(NOT_WESTERN)('refuses %s rather than misspell %s', (encoding, ...cells) =>
+    expect(open(savedAs(encoding, cells))).rejects.toThrow(/encoding.*CSV UTF-8/),
+  );
+
+  it.each(NOT_WESTERN)('reads the same in Unicode as was refused in %s', async (_, ...cells) => {
+    const list = `Name;Address\r\n${cells.join(';')}`;
+    for (const text of [list, `\ufeff${list}`]) {
+      for (const encoding of ['utf8', 'utf16le']) {
+        expect((await open(Buffer.from(text, encoding))).rows[0].cells).toEqual(cells);
+      }
+    }
+  });
+
+  it.each([
+    ['Søren García', '4 Rue François, 2ème'],
+    ['Peña Simões', 'Calle Ibáñez 3ºdcha'],
+    ['Guðrún Þórsdóttir', 'Mýrargata 2, Reykjavík'],
+    ['Tomáš Özçelik', 'Größe Straße 1'],
+    ['O’Brien £5, 12 cm³', '9½ Elm St'],
+  ])('reads %s in Windows-1252', async (...cells) =>
+    expect((await open(savedAs('windows-1252', cells))).rows[0].cells).toEqual(cells),
+  );
 
   it("numbers rows as a spreadsheet does, after sep= and a cell's line break", async () => {
     const { rows } = await open('sep=;\nAddress;Notes\n1 Elm St;"a\nb"\n\n2 Elm St;');
