@@ -22,7 +22,7 @@ export type Role = keyof typeof ROLE_NAMES;
 export type Mapping = (Role | undefined)[];
 
 /** Roles whose columns are joined. Any other belongs to one column. */
-export const JOINED_ROLES: Role[] = ['address', 'houseNumber', 'unit', 'town', 'label', 'notes'];
+const JOINED_ROLES: Role[] = ['address', 'houseNumber', 'unit', 'town', 'label', 'notes'];
 
 export const assignRole = (mapping: Mapping, column: number, role: Role | undefined): Mapping =>
   mapping.map((held, index) => {

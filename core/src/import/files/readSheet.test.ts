@@ -33,6 +33,21 @@ describe('workbooks', () => {
     expect(rows[0].cells[1]).toBe(expected);
   });
 
+  it.each([
+    ['Exported on Friday', '12 Elm St'],
+    ['', '12 Elm St'],
+    ['1 Quay Rd', '1 Quay Rd'],
+  ])(
+    'takes the stops from behind a first sheet of "%s" only if it has none',
+    async (cover, stop) => {
+      const zip = await JSZip.loadAsync(await workbookOf([['Address'], ['12 Elm St']]));
+      const tabs = await zip.file('xl/workbook.xml').async('text');
+      zip.file('xl/workbook.xml', tabs.replace('state="hidden"', ''));
+      zip.file('xl/worksheets/sheet1.xml', `<worksheet><row>${text(cover)}</row></worksheet>`);
+      expect((await open(zipped(zip))).rows.map(({ cells }) => cells)).toEqual([[stop]]);
+    },
+  );
+
   it('gives a merged cell to each of its rows', async () => {
     const rows = [text('1 Elm St') + text('9-11'), text('2 Elm St'), text('3 Elm St')];
     const xml = rows.map((cells) => `<row>${cells}</row>`).join('');

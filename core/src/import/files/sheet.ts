@@ -36,7 +36,7 @@ export interface Sheet {
 /** A file that can't be imported at all. The message names the cause and the way out. */
 export class FileRefused extends Error {}
 
-export const MAX_FILE_BYTES = 5 * 1024 * 1024;
+const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 20 * 1024 * 1024;
 export const MAX_COLUMNS = 256;
 /** The header may sit under this many rows of titles. */

@@ -23,7 +23,7 @@ const LOOKALIKES = Object.entries({
 });
 
 /** Three or more bytes that are letters in some code page, so `m³` and `£5` aren't words. */
-const WORD = /[A-Za-z\x8a\x8c-\x8f\x9a\x9c-\x9f¡-¥ª¯³¹º¼-ÖØ-öø-ÿ]{3,}/g;
+const WORD = /[A-Za-z\x8a\x8c-\x8f\x9a\x9c-\x9f¡-¥ª¯³¹º¼-ÖØ-öø-ÿ]{3,30}/g;
 const FOUR_ACCENTS = /[^a-z]{4}/i;
 const MOST_WORDS = 300;
 
@@ -55,7 +55,7 @@ export function requireWesternLetters(bytes: Uint8Array): void {
   });
   if (odd.length > sound || readsBetterElsewhere) {
     throw new FileRefused(
-      `The file doesn't name its encoding, so letters would come out wrong, as in "${odd[0]?.slice(0, 30)}". Save it as .xlsx or CSV UTF-8.`,
+      `The file doesn't name its encoding, so letters would come out wrong, as in "${odd[0]}". Save it as .xlsx or CSV UTF-8.`,
     );
   }
 }

@@ -1,3 +1,4 @@
+import { isCoverSheet, mayListStops } from '../../columns/coverSheet';
 import { damagedFile, FileRefused, wrongKind, type Sheet } from '../sheet';
 import { openArchive, type Archive } from './archive';
 import { readNumberFormats } from './numberFormats';
@@ -5,7 +6,7 @@ import { readSharedStrings } from './strings';
 import { readWorksheet } from './worksheet';
 import { findElements } from './xml';
 
-/** Reads the first visible sheet of an .xlsx file. */
+/** Reads the first visible sheet of an .xlsx file, or the second when the first is only a cover. */
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet> {
   const archive = await openArchive(bytes);
   if (archive.has('Index/Document.iwa')) throw wrongKind('an Apple .numbers file');
@@ -19,16 +20,25 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet> {
 
   const links = await linksOf(archive, path);
   const partOf = (wanted: string) => archive.read(links.find(({ kind }) => kind === wanted)?.path);
-  const first = findElements(await archive.read(path), 'sheet')
+  const linksById = new Map(links.map((link) => [link.id, link]));
+  const [first, second] = findElements(await archive.read(path), 'sheet')
     .filter(({ state = 'visible' }) => state === 'visible')
-    .map((tab) => links.find(({ id }) => id === tab.id))
-    .find((link) => link?.kind !== 'chartsheet');
+    .map((tab) => linksById.get(tab.id))
+    .filter((link) => link?.kind !== 'chartsheet');
   if (!first) throw new FileRefused('The workbook has no visible sheet.');
 
-  const xml = await archive.read(first.path);
-  if (!xml) throw damagedFile();
   const strings = readSharedStrings(await partOf('sharedStrings'));
-  return readWorksheet(xml, strings, readNumberFormats(await partOf('styles')));
+  const formats = readNumberFormats(await partOf('styles'));
+  async function sheetAt(part: string) {
+    const xml = await archive.read(part);
+    if (!xml) throw damagedFile();
+    return readWorksheet(xml, strings, formats);
+  }
+
+  const sheet = await sheetAt(first.path);
+  if (!second || !isCoverSheet(sheet)) return sheet;
+  const next = await sheetAt(second.path);
+  return mayListStops(next) ? next : sheet;
 }
 
 /** The parts that a part refers to. File names can't be trusted: sheet1.xml may be any tab. */
