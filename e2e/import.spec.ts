@@ -26,6 +26,7 @@ async function importFourRows(driver, file) {
   await driver.tap('Continue');
   await expect(driver.byId('failed-row')).toHaveCount(1);
   await expect(driver.byId('failed-row')).toContainText(/Row 4.*empty address/);
+  await expect(driver.byId('ready-rows')).toContainText(/Friday.*Order 1.*Order 2.*Order 4/);
   await driver.tap('Add 3 stops');
   await expect(driver.rows()).toHaveCount(3);
   await expect(driver.row('Order 2')).toContainText('Apt 2');
@@ -125,6 +126,8 @@ test('scenario 28: an import that Pro began finishes after it expires', async ({
   await expect(driver.text("Couldn't check 4 rows")).toBeVisible();
   await playStoreEvent(driver, 'expire');
   await driver.tap('Retry');
+  await expect(driver.byId('ready-rows')).toContainText('And 94 more stops');
+  await snap(page, 'import-all-found');
   await driver.tap('Add 104 stops');
 
   await expect(driver.button('Optimize')).toBeVisible();

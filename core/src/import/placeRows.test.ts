@@ -29,6 +29,17 @@ it('keeps what was found when the signal goes, and retries only the rest', async
   expect(geocode.mock.lastCall[0]).toHaveLength(30);
 });
 
+it('never brings back a row that the driver skipped', async () => {
+  const unchecked = { problem: NOT_CHECKED };
+  const rows = [rowAt('1 Elm St', { ...unchecked, skipped: true }), rowAt('2 Elm St', unchecked)];
+  const placed = await placeRows(
+    rows,
+    async (addresses) => addresses.map(() => HOUSE),
+    () => {},
+  );
+  expect(draftsOf(placed)).toMatchObject([{ address: '2 Elm St' }]);
+});
+
 it.each([
   [rowAt('12 Elk St Apt 4B'), HOUSE, '12 Elm Street, Rye, Apt 4B'],
   [rowAt('12 Elk St, Rear', { unit: 'Rear' }), HOUSE, '12 Elm Street, Rye, Rear'],

@@ -14,6 +14,8 @@ const BATCH = 100;
 /** A row that waits for the geocoder has neither a point nor a problem. */
 export const isWaiting = (row: ReadRow) => !row.point && !row.problem;
 
+export const isUnchecked = (row: ReadRow) => row.problem === NOT_CHECKED && !row.skipped;
+
 function withResult(row: ReadRow, place: GeocodedPlace | null | undefined): ReadRow {
   if (!place) return { ...row, problem: 'not found' };
   if (place.precision === 'street') return { ...row, problem: 'only the street was found' };
@@ -30,7 +32,7 @@ export async function placeRows(
   geocode: (addresses: string[]) => Promise<(GeocodedPlace | null)[]>,
   onProgress: (fraction: number) => void,
 ): Promise<ReadRow[]> {
-  const waiting = rows.filter((row) => isWaiting(row) || row.problem === NOT_CHECKED);
+  const waiting = rows.filter((row) => isWaiting(row) || isUnchecked(row));
   const placed = new Map<ReadRow, ReadRow>(
     waiting.map((row) => [row, { ...row, problem: NOT_CHECKED }]),
   );

@@ -31,6 +31,8 @@ export interface ReadRow {
   problem?: string;
   /** The cells to correct, when the problem is with them and not with the place. */
   badColumns?: number[];
+  /** The driver gave up on its problem, so no retry brings it back. */
+  skipped?: boolean;
 }
 
 const EMPTY_ADDRESS = 'empty address';

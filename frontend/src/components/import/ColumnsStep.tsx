@@ -16,9 +16,8 @@ import { showCount } from '@/src/services/device/locale';
 import type { StopListFile } from '@/src/services/files/pickStopList';
 import { Banner, Button, Card, Icon, layout, ModalSheet, PressRow, Txt } from '../ui';
 import { ImportFrame } from './ImportFrame';
-import { RowSummary } from './RowSummary';
+import { PREVIEW_ROWS, RowSummary } from './RowSummary';
 
-const PREVIEW_ROWS = 10;
 const CHOICES = [undefined, ...(Object.keys(ROLE_NAMES) as Role[])];
 const nameOf = (role: Role | undefined) => (role ? ROLE_NAMES[role] : 'Not imported');
 

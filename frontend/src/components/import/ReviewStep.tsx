@@ -1,6 +1,6 @@
 import {
   fixRow,
-  NOT_CHECKED,
+  isUnchecked,
   readCorrected,
   type Mapping,
   type ReadRow,
@@ -19,6 +19,7 @@ import { MoreRow } from '../stops/MoreRow';
 import { Banner, Button, Card, layout, LeaveGuard, ProgressBar, Txt } from '../ui';
 import { CorrectCellsSheet } from './CorrectCellsSheet';
 import { ImportFrame } from './ImportFrame';
+import { ReadyRows } from './ReadyRows';
 import { RowSummary } from './RowSummary';
 import { useImportRun } from './useImportRun';
 
@@ -40,16 +41,13 @@ export function ReviewStep({ route, jobId, file, mapping, read, onBack }: Props)
     file.name,
     read,
   );
-  const [skipped, setSkipped] = useState<number[]>([]);
   const [fixing, setFixing] = useState<ReadRow | null>(null);
   const mayLeave = useRef(false);
 
   const failed = rows.filter((row) => row.problem);
-  const ready = rows.length - failed.length;
-  const unchecked = failed.filter((row) => row.problem === NOT_CHECKED).length;
-  const { shown, remaining, showMore } = usePages(
-    failed.filter(({ row }) => !skipped.includes(row)),
-  );
+  const ready = rows.filter((row) => !row.problem);
+  const unchecked = failed.filter(isUnchecked).length;
+  const { shown, remaining, showMore } = usePages(failed.filter((row) => !row.skipped));
 
   function finishFixing(row: ReadRow) {
     setFixing(null);
@@ -81,16 +79,19 @@ export function ReviewStep({ route, jobId, file, mapping, read, onBack }: Props)
         <View style={layout.row}>
           <Button look="outlined" title="Columns" onPress={onBack} />
           <Button
-            title={`Add ${showCount(ready, 'stop')}`}
-            disabled={ready === 0}
+            title={`Add ${showCount(ready.length, 'stop')}`}
+            disabled={ready.length === 0}
             style={layout.fill}
             onPress={add}
           />
         </View>
       }
     >
-      {ready > 0 && (
-        <Banner tone="done" text={`${ready} of ${showCount(rows.length, 'row')} ready to add.`} />
+      {ready.length > 0 && (
+        <Banner
+          tone="done"
+          text={`${ready.length} of ${showCount(rows.length, 'row')} ready to add.`}
+        />
       )}
       {unchecked > 0 && (
         <Banner
@@ -115,12 +116,13 @@ export function ReviewStep({ route, jobId, file, mapping, read, onBack }: Props)
               tone="quiet"
               title="Skip"
               aria-label={`Skip row ${row.row}`}
-              onPress={() => setSkipped([...skipped, row.row])}
+              onPress={() => replaceRow({ ...row, skipped: true })}
             />
           </View>
         </Card>
       ))}
       <MoreRow remaining={remaining} onPress={showMore} />
+      {ready.length > 0 && <ReadyRows routeName={route.name} rows={ready} />}
       {fixing?.badColumns && (
         <CorrectCellsSheet
           table={file.table}
@@ -139,7 +141,7 @@ export function ReviewStep({ route, jobId, file, mapping, read, onBack }: Props)
           onPick={(place) => finishFixing(fixRow(fixing, place))}
         />
       )}
-      <LeaveGuard unsaved={ready > 0} mayLeave={mayLeave} />
+      <LeaveGuard unsaved={ready.length > 0} mayLeave={mayLeave} />
     </ImportFrame>
   );
 }

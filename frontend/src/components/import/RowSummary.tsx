@@ -4,6 +4,8 @@ import { tones } from '@/constants/theme';
 import { showWindow } from '@/src/services/device/locale';
 import { Txt } from '../ui';
 
+export const PREVIEW_ROWS = 10;
+
 /** A row's values as they were understood. */
 export function RowSummary({ row, address, point, details, problem }: ReadRow) {
   const { label, notes, customerPhone, serviceMin, windowStart = null, windowEnd = null } = details;
