@@ -13,7 +13,7 @@ export const routeFormSchema = routeSettingsSchema.extend({
   defaultServiceMin: typedNumber(defaultServiceMin),
 });
 
-export type RouteForm = z.input<typeof routeFormSchema>;
+type RouteForm = z.input<typeof routeFormSchema>;
 
 export const routeFormOf = (route: RouteSettings): RouteForm => ({
   name: route.name,

@@ -44,7 +44,7 @@ export const simulatedCheckoutSchema = z.object({
   replaces: z.string().max(200).nullable(),
 });
 
-export const chargeSchema = z.object({
+const chargeSchema = z.object({
   purchaseId: z.string(),
   planId: planIdSchema,
   from: instantSchema,

@@ -28,7 +28,7 @@ export function standingOf({ entitlement, clock, waiting }: BillingMemory): Stan
 }
 
 /** A locked action shows a Pro tag and opens the Paywall. */
-export type GateAccess = 'granted' | 'locked' | 'hidden';
+type GateAccess = 'granted' | 'locked' | 'hidden';
 
 export function gateAccessOf(standing: Standing): GateAccess {
   if (isProPhase(standing)) return 'granted';

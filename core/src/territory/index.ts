@@ -1,3 +1,3 @@
 export * from './containsPoint';
-export type { Outline } from './outline';
+export { addCorner, type Outline } from './outline';
 export * from './outlineProblem';

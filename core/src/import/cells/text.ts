@@ -18,8 +18,8 @@ function showNumber({ number, format }: NumberCell): string {
 const NEEDS_TIDYING = /^\s*['=]|[^ -~]/;
 const FORMULA_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NULL|NUM|SPILL|CALC|ERROR)!|#{2,})$/;
 const NOTHING = /^([-–—]+|n\/a|none|null|nan)$/i;
-const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
-const DAY_AND_MONTH = new RegExp(`^(\\d\\d?-${MONTH}|${MONTH}-\\d\\d)$`, 'i');
+export const SHORT_MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
+const DAY_AND_MONTH = new RegExp(`^(\\d\\d?-${SHORT_MONTH}|${SHORT_MONTH}-\\d\\d)$`, 'i');
 
 /** What a spreadsheet shows, without the marks that exports add to keep digits as text. */
 export function shownText(cell: Cell): string {

@@ -2,9 +2,9 @@ import { DateTime } from 'luxon';
 import { MINUTES_PER_DAY } from '../../model';
 import { parseClockTime } from '../../schedule';
 import { isNumberCell, type Cell, type NumberCell } from '../files/sheet';
-import { BadCell, decimal, quantityText, shownText } from './text';
+import { BadCell, decimal, quantityText, SHORT_MONTH, shownText } from './text';
 
-export interface CellTime {
+interface CellTime {
   minutes: number;
   /** Only to tell whether a window's two ends name the same day. */
   day?: string;
@@ -13,7 +13,7 @@ export interface CellTime {
 /** `at` is a lone time, which its column makes a start or an end. */
 export type CellWindow = { at?: CellTime; from?: CellTime; to?: CellTime };
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*\\.?';
+const MONTH = `${SHORT_MONTH}[a-z]*\\.?`;
 const DATE = new RegExp(
   '^(?:(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,? )?' +
     `(\\d{4}[-/.]\\d\\d?[-/.]\\d\\d?|\\d\\d?/\\d\\d?/\\d{2,4}|\\d\\d?[-.]\\d\\d?[-.]\\d{4}|\\d\\d\\.\\d\\d\\.\\d\\d(?= \\d)|` +

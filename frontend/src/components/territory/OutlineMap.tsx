@@ -1,4 +1,4 @@
-import type { Stop } from '@multistop/core/model';
+import { MAX_TERRITORY_CORNERS, type Point, type Stop } from '@multistop/core/model';
 import { addCorner, type Outline } from '@multistop/core/territory';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,8 +24,7 @@ export function OutlineMap({ stops, outside, outline, territoryId, onChange }: P
       }),
     [stops, outside],
   );
-  const tap = ({ lat, lon }: { lat: number; lon: number }) =>
-    onChange(addCorner(outline, [lon, lat]));
+  const tap = ({ lat, lon }: Point) => onChange(addCorner(outline, [lon, lat]));
   const none = outline.length === 0;
   return (
     <View style={layout.fill}>
@@ -41,7 +40,11 @@ export function OutlineMap({ stops, outside, outline, territoryId, onChange }: P
       <View style={styles.hint}>
         <Pill
           tone="brand"
-          label={none ? 'Tap the map to add corners' : `${outline.length} of 200 corners`}
+          label={
+            none
+              ? 'Tap the map to add corners'
+              : `${outline.length} of ${MAX_TERRITORY_CORNERS} corners`
+          }
         />
       </View>
       <View style={[layout.row, styles.tools]}>
