@@ -74,6 +74,15 @@ describe('the order', () => {
     expect(costOf(problem, solve(problem)).lateStops).toBe(1);
   });
 
+  test.each([9, 10, 11, 12, 16, 20])('meets %i deadlines that force a long zigzag', (stops) => {
+    const problem = town(stops);
+    let time = 0;
+    for (const stop of stopsOf(problem)) {
+      problem.latest[stop] = time += problem.travel(stop - 1, stop);
+    }
+    expect(costOf(problem, solve(problem)).lateStops).toBe(0);
+  });
+
   test('keeps neighbours and parcels for one door together on a street driven out and back', () => {
     const houses = [0, 500, 100, 300, 100, 700, 200, 300, 600, 400, 100, 800, 200, 900];
     const problem = streetProblem(houses);

@@ -1,14 +1,26 @@
 import { costOf } from './cost';
 import { stopsOf, type Problem } from './problem';
 
-/** No order worth keeping takes this many times as long as one that is already known. */
-const HORIZON_FACTOR = 1.5;
+/** Allows for reaching the known order from anywhere. */
+const DETOUR_FACTOR = 1.5;
 
-/** Drops deadlines that lie beyond any sensible day, so that the search need not check them. */
+/**
+ * Drops the deadlines that no good order can miss, so that the search need not check them: after
+ * every opening and every earlier deadline, there is still time to serve all stops in `order`.
+ */
 export function withoutIdleDeadlines(problem: Problem, order: readonly number[]): Problem {
-  const horizon = HORIZON_FACTOR * costOf(problem, order).finish;
-  const latest = Float64Array.from(problem.latest, (time) => (time > horizon ? Infinity : time));
-  return { ...problem, latest };
+  let round = DETOUR_FACTOR * costOf(problem, order).driving;
+  let lastBinding = 0;
+  for (let node = 0; node < problem.size; node++) {
+    round += problem.service[node]!;
+    if (problem.earliest[node]! > lastBinding) lastBinding = problem.earliest[node]!;
+  }
+  const latest = new Float64Array(problem.latest);
+  for (const time of latest.filter((time) => time < Infinity).sort()) {
+    if (time > lastBinding + round) break;
+    if (time > lastBinding) lastBinding = time;
+  }
+  return { ...problem, latest: latest.map((time) => (time > lastBinding ? Infinity : time)) };
 }
 
 /** The stops that are late even when driven to first. */
