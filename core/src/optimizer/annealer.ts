@@ -59,7 +59,7 @@ export class Annealer {
     for (let count = 1; this.progress() < until; count++) {
       this.kicks++;
       kick(workspace, random);
-      yield* this.settle(until);
+      yield* this.settle(until, current.score());
       const allowance = -this.temperature() * Math.log(random());
       if (workspace.score() <= current.score() + allowance) current.copyFrom(workspace);
       else workspace.copyFrom(current);
@@ -75,11 +75,17 @@ export class Annealer {
     }
   }
 
-  /** Descends until no queued node gains. One that still warps at `until` is cut short. */
-  *settle(until: number): Work {
+  /**
+   * Descends until no queued node gains, or the score is back at `settledScore`. A descent that
+   * still warps at `until` is cut short.
+   */
+  *settle(until: number, settledScore?: number): Work {
     const { workspace, budget } = this;
     this.record();
-    while ((workspace.timetable.warp === 0 || budget.used() < until) && descend(workspace)) yield;
+    while (workspace.timetable.warp === 0 || budget.used() < until) {
+      if (!descend(workspace, settledScore)) break;
+      yield;
+    }
     workspace.queue.clear();
     this.record();
   }

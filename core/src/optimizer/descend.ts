@@ -9,12 +9,15 @@ const NODES_PER_STEP = 6;
 /** With more windows than this, pricing the moves of one node is a step's worth of work. */
 const MANY_WINDOWS = 100;
 
-/** Improves the tour around a few queued nodes. Returns whether more are waiting. */
-export function descend(workspace: Workspace): boolean {
+/**
+ * Improves the tour around a few queued nodes. Returns whether to go on, which is pointless once
+ * the moves have led back to `settledScore`: most descents merely undo their kick.
+ */
+export function descend(workspace: Workspace, settledScore?: number): boolean {
   const { queue, timetable } = workspace;
   const nodes = timetable.timedCount > MANY_WINDOWS ? 1 : NODES_PER_STEP;
   for (let count = 0; count < nodes && queue.length > 0; count++) {
-    improveAt(workspace, queue.take());
+    if (improveAt(workspace, queue.take()) && workspace.score() === settledScore) return false;
   }
   return queue.length > 0;
 }

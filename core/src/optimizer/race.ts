@@ -4,15 +4,16 @@ import type { Work } from './work';
 
 /** By this progress one start is left. */
 const RACE_UNTIL = 0.25;
-/** Starts are compared at one warp rate, whatever each has steered its own to. */
-const COMPARISON_RATE = 1;
+/** Starts set out at one warp rate and are compared at it, wherever each has steered its own. */
+const COMMON_RATE = 1;
 
 const standing = ({ tour, timetable }: Solution): number =>
-  tour.driving + timetable.penalty + timetable.warp * (COMPARISON_RATE - timetable.warpRate);
+  tour.driving + timetable.penalty + timetable.warp * (COMMON_RATE - timetable.warpRate);
 
 /** Anneals every start for a while, drops the worse half, and repeats until one is left. */
 export function* race(annealer: Annealer, starts: readonly Solution[]): Work<Solution> {
   const field = [...starts];
+  for (const start of field) start.setWarpRate(COMMON_RATE);
   for (let heats = Math.ceil(Math.log2(field.length)); heats > 0; heats--) {
     const from = annealer.progress();
     const turn = (RACE_UNTIL - from) / heats / field.length;
