@@ -1,7 +1,7 @@
 export { NO_ROAD } from './block';
 export type { Clock } from './clock';
 export { openLane } from './lane';
-export type { LegIndex } from './legIndex';
+export type { LegIndex, RoadSeconds } from './legIndex';
 export { openLegSupply, type LegSupply, type SupplyPorts } from './legSupply';
 export type { TextStore } from './pieces';
 export { alongCurve, flatten } from './plane';

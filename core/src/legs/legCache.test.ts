@@ -42,6 +42,9 @@ it('answers with the newest leg in that direction, and a frozen view with the ne
         index.add(block(sources, targets, seconds));
         sources.forEach((from) => targets.forEach((to) => latest.set(`${from}>${to}`, seconds)));
         index.needs(sources[0], 9, 0);
+        for (const from of sources.filter((spot) => spot !== targets[0])) {
+          expect(index.seconds(from, targets[0])).toBe(seconds);
+        }
         return { frozen: index.frozenSeconds(), then: new Map(latest) };
       });
       for (let pair = 0; pair < 36; pair++) {

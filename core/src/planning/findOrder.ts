@@ -49,7 +49,7 @@ export async function gatherLegs({ legs, outing, wanted }: Errand): Promise<bool
 }
 
 const cautiousProblem = ({ legs }: Errand, outing: Outing) =>
-  problemOf(outing, legs.index(), cautionFor(outing, legs.index()));
+  problemOf(outing, legs.index().frozenSeconds(), cautionFor(outing, legs.index()));
 
 async function search(errand: Errand, outing: Outing, from: Stop[], limitMs?: number) {
   const { clock, wanted } = errand;

@@ -14,7 +14,7 @@ export interface Gain {
 
 /** Priced with plain estimates, as the ETAs are, so that it agrees with the screen. */
 export function gainOf(outing: Outing, from: Stop[], to: Stop[], index: LegIndex): Gain {
-  const problem = problemOf(outing, index, 1);
+  const problem = problemOf(outing, index.seconds, 1);
   const before = costOf(problem, nodesOf(outing, from));
   const after = costOf(problem, nodesOf(outing, to));
   return {

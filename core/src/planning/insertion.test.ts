@@ -84,7 +84,10 @@ it('poses the optimizer the same day that the timetable shows', () => {
         rig.edit((doc) => finishStop(doc, undefined, id, 'done', rig.clock.now() - 1000));
       }
       const outing = outingOf(rig, rig.planner.legs(), rig.clock.now());
-      const cost = costOf(problemOf(outing, indexBlocks([]), 1), nodesOf(outing, outing.stops));
+      const cost = costOf(
+        problemOf(outing, indexBlocks([]).seconds, 1),
+        nodesOf(outing, outing.stops),
+      );
 
       const { pending, finishAt } = rig.table();
       const movable = pending.slice(-outing.stops.length || pending.length);

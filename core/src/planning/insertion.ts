@@ -13,7 +13,7 @@ const GAPS_PER_TAP = 900;
 
 /** The outing's last stops, after the first `settled`, each go where they cost least. */
 function intoCheapestGaps(outing: Outing, settled: number, legs: KnownLegs): Stop[] {
-  const problem = problemOf(outing, legs.index(), cautionFor(outing, legs.index()));
+  const problem = problemOf(outing, legs.index().seconds, cautionFor(outing, legs.index()));
   const order = outing.stops.slice(0, settled).map((_, at) => at + 1);
   for (let node = settled + 1; node <= outing.stops.length; node++) {
     order.splice(cheapestGap(problem, order, node), 0, node);

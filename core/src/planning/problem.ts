@@ -1,4 +1,4 @@
-import { flatten, NO_ROAD, spotOf, type LegIndex } from '../legs';
+import { flatten, NO_ROAD, spotOf, type RoadSeconds } from '../legs';
 import type { Point } from '../model';
 import type { Problem } from '../optimizer';
 import { endOf } from '../route';
@@ -9,7 +9,7 @@ import type { Outing } from './outing';
  * An outing in the optimizer's terms: stop `i` is node `i + 1`. A leg that isn't known costs its
  * estimate times `caution`.
  */
-export function problemOf(outing: Outing, index: LegIndex, caution: number): Problem {
+export function problemOf(outing: Outing, roadSeconds: RoadSeconds, caution: number): Problem {
   const { route, origin, departAt, stops } = outing;
   const end = endOf(route);
   const anywhere = origin ?? stops[0] ?? { lat: 0, lon: 0 };
@@ -17,7 +17,6 @@ export function problemOf(outing: Outing, index: LegIndex, caution: number): Pro
   const spots = points.map(spotOf);
   const freeStart = origin ? -1 : 0;
   const freeEnd = end ? -1 : points.length - 1;
-  const roadSeconds = index.frozenSeconds();
 
   const secondsUntil = (minutes: number) => (instantOf(route, minutes) - departAt) / 1000;
   const opens = stops.map(({ windowStart }) =>

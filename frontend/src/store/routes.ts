@@ -40,7 +40,8 @@ export const selectRoutesToList = createSelector(
   (state: RootState) => state.replica.territories,
   (docs, territories) => {
     const startOf = (doc: RouteDoc) => doc.drive?.startedAt ?? 0;
-    const [latest] = [...docs].sort((a, b) => startOf(b) - startOf(a));
+    const latestStart = Math.max(...docs.map(startOf));
+    const latest = docs.find((doc) => doc.drive?.startedAt === latestStart);
     const underWay =
       latest && routeStatus(latest, territoryOf({ territories }, latest)) === 'in_progress';
     return underWay ? [latest, ...docs.filter((doc) => doc !== latest)] : docs;
