@@ -103,6 +103,15 @@ it.each([
   expect(await restart()).toEqual(store.getState().replica);
 });
 
+it("refuses to open when a route's stops were cut short", async () => {
+  const { store, persistor } = await openStore(keyValue);
+  addRoute(store, 3);
+  await persistor.flush();
+  const key = [...disk.values.keys()].find((name) => name.includes('/stops'));
+  disk.values.set(key, disk.values.get(key).slice(0, 100));
+  await expect(openStore(keyValue)).rejects.toThrow('damaged');
+});
+
 it('reopens with all of a change or none of it, when killed between any two writes', async () => {
   const seen = new Set();
   for (let writes = 0; writes < 12; writes++) {

@@ -12,6 +12,11 @@ export class SavedJson {
     return this.parsed;
   }
 
+  /** For a table whose parsing is put off: a cut one must stop the launch, not a screen. */
+  requireWholeTable(): void {
+    if (this.text !== null && !this.text.endsWith('}')) throw new Error('Saved data is damaged.');
+  }
+
   /** Whether `value` is the very one that `read` gave. */
   gave(value: unknown): boolean {
     return this.text === null && value === this.parsed;

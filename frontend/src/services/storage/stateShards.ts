@@ -52,6 +52,7 @@ export function fromShards(shards: Map<string, SavedJson>): Tree {
     const parent = path.reduce((tree, step) => tree[step] as Tree, root);
     const shardsOfParent = shardsOfRoutes.get(parent);
     if (shardsOfParent) {
+      saved.requireWholeTable();
       shardsOfParent.set(name, saved);
       Object.defineProperty(parent, key, { enumerable: true, get: () => saved.read() });
     } else parent[key] = saved.read();
