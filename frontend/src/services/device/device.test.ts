@@ -36,6 +36,9 @@ it.each([
   ['+44 (0)20 7946 0000', '+442079460000'],
   ['555-0100?body=x', '5550100'],
   ['ask at desk', null],
+  ['555-0142 / 555-0199', '5550142'],
+  ['+49 33203 / 123456', '+4933203123456'],
+  ['030/1234567', '0301234567'],
 ])('dials "%s" as %s', (typed, number) => expect(dialableNumber(typed)).toBe(number));
 
 it('gives the location when allowed, and asks for an address when denied', async () => {

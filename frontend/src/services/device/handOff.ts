@@ -14,11 +14,17 @@ export function navigateTo({ lat, lon }: Point): Promise<unknown> {
   );
 }
 
+const digitsOf = (text: string) => text.replace(/[^\d+]/g, '');
+
 /** The first number in what was typed, so that an extension or a remark is never dialled. */
 export function dialableNumber(phone: string): string | null {
-  const [number] = /\+?\(?\d[\d\s().\-/]{2,}/.exec(phone) ?? [];
-  const national = number?.startsWith('+') ? number.replace('(0)', '') : number;
-  return national?.replace(/[^\d+]/g, '') ?? null;
+  const [typed] = /\+?\(?\d[\d\s().\-/]{2,}/.exec(phone) ?? [];
+  if (!typed) return null;
+  const international = typed.startsWith('+');
+  const number = international ? typed.replace('(0)', '') : typed;
+  // A slash ends an area code, or after a whole number begins a second one.
+  const beforeSlash = digitsOf(number.split('/')[0] ?? '');
+  return beforeSlash.length >= (international ? 10 : 7) ? beforeSlash : digitsOf(number);
 }
 
 export const call = (number: string) => openLink(`tel:${number}`);
