@@ -9,7 +9,6 @@ import { Icon, type IconName } from '@/src/components/ui';
 import { useAppSelector } from '@/src/store/hooks';
 import { AccountScreen } from './AccountScreen';
 import { DriveScreen } from './DriveScreen';
-
 import { PaywallScreen } from './PaywallScreen';
 import { RouteEditorScreen } from './RouteEditorScreen';
 import { RouteSettingsScreen } from './RouteSettingsScreen';

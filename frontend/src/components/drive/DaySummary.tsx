@@ -1,10 +1,8 @@
 import type { Visit } from '@multistop/core/schedule';
 import { StyleSheet, View } from 'react-native';
-import { outcomeLooks } from '@/constants/statusLooks';
 import { corner, space, tones } from '@/constants/theme';
+import { tallyEndings } from '../stops/tallyEndings';
 import { Card, layout, Txt } from '../ui';
-
-const ENDINGS = ['done', 'failed', 'skipped'] as const;
 
 export function DaySummary({ finished }: { finished: Visit[] }) {
   return (
@@ -13,24 +11,21 @@ export function DaySummary({ finished }: { finished: Visit[] }) {
         {finished.length > 0 ? 'Route completed' : 'No stops to drive'}
       </Txt>
       <View style={layout.row}>
-        {ENDINGS.map((ending) => {
-          const { label, tone } = outcomeLooks[ending];
-          return (
-            <View
-              key={ending}
-              accessible
-              testID={`count-${ending}`}
-              style={[styles.count, { backgroundColor: tones[tone].tint }]}
-            >
-              <Txt kind="title" color={tones[tone].dark}>
-                {finished.filter((visit) => visit.status === ending).length}
-              </Txt>
-              <Txt kind="label" color={tones[tone].dark}>
-                {label}
-              </Txt>
-            </View>
-          );
-        })}
+        {tallyEndings(finished).map(({ ending, count, label, tone }) => (
+          <View
+            key={ending}
+            accessible
+            testID={`count-${ending}`}
+            style={[styles.count, { backgroundColor: tones[tone].tint }]}
+          >
+            <Txt kind="title" color={tones[tone].dark}>
+              {count}
+            </Txt>
+            <Txt kind="label" color={tones[tone].dark}>
+              {label}
+            </Txt>
+          </View>
+        ))}
       </View>
     </Card>
   );

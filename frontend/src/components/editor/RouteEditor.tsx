@@ -6,12 +6,9 @@ import { routeStatusLooks } from '@/constants/statusLooks';
 import { useTimetable } from '@/src/hooks/useTimetable';
 import { tick } from '@/src/services/device/haptics';
 import { useAppDispatch } from '@/src/store/hooks';
-
 import { addStopsToRoute } from '@/src/store/planRoute';
-
 import { BarHeader, NoticeToast, Pill, Screen } from '../ui';
 import { EditorMap } from './EditorMap';
-
 import { MapSheet } from './MapSheet';
 import { OptimizeToast } from './OptimizeToast';
 import { RouteSummary } from './RouteSummary';

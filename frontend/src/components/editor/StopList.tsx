@@ -10,10 +10,10 @@ import { dragStop } from '@/src/store/routeSettings';
 import { useDemoHint } from '../search/useDemoHint';
 import { FinishedGroup } from '../stops/FinishedGroup';
 import { MoreRow } from '../stops/MoreRow';
+import { RouteBanners } from '../stops/RouteBanners';
 import { BlankSlate, layout } from '../ui';
 import { DraggableStop } from './DraggableStop';
 import { EndRow, StartRow } from './EndpointRows';
-import { RouteBanners } from '../stops/RouteBanners';
 import { SetAsideGroup } from './SetAsideGroup';
 import { useReorderHold } from './useReorderHold';
 

@@ -21,7 +21,7 @@ export const PinMarker = memo(function PinMarker(pin: Props) {
       zIndex={pin.prominent ? 2 : pin.dot ? 0 : 1}
       tracksViewChanges={false}
       stopPropagation
-      onPress={() => pin.onPress?.(pin.id)}
+      onPress={() => pin.endpoint || pin.onPress?.(pin.id)}
     >
       {pin.dot ? (
         <View style={[styles.disc, styles.dot, { backgroundColor: color }]} />

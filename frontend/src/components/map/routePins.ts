@@ -1,10 +1,13 @@
-import type { OutcomeStatus, Route } from '@multistop/core/model';
+import type { OutcomeStatus, Point, Route } from '@multistop/core/model';
 import type { Timetable, Visit } from '@multistop/core/schedule';
 import { outcomeLooks } from '@/constants/statusLooks';
 import type { MapPin } from './types';
 
 /** Green and teal are too alike to tell a finished stop by colour alone. */
 const ENDING_MARKS: Partial<Record<OutcomeStatus, string>> = { done: '✓', failed: '✕' };
+
+const endpointPin = (at: Point | null, label: string): MapPin[] =>
+  at ? [{ lat: at.lat, lon: at.lon, id: label, label, tone: 'notice', endpoint: true }] : [];
 
 /** A route's pins, those that matter most first. `highlightedId` is the current or chosen stop. */
 export function routePins(route: Route, table: Timetable, highlightedId?: string): MapPin[] {
@@ -15,8 +18,8 @@ export function routePins(route: Route, table: Timetable, highlightedId?: string
   };
   const end = route.returnToStart ? null : route.end;
   return [
-    ...(route.start ? [{ ...route.start, id: 'start', label: 'S', tone: 'notice' as const }] : []),
-    ...(end ? [{ ...end, id: 'end', label: 'E', tone: 'notice' as const }] : []),
+    ...endpointPin(route.start, 'S'),
+    ...endpointPin(end, 'E'),
     ...table.pending.map(pinOf),
     ...table.finished.map(pinOf),
     ...table.setAside.map(({ id, lat, lon }) => ({

@@ -7,6 +7,8 @@ export interface MapPin extends Point {
   /** A stop's number, or a letter. */
   label: string;
   tone: Tone;
+  /** Not a stop, so a tap on it leads nowhere. */
+  endpoint?: boolean;
   /** Larger, on top, and never reduced to a dot. */
   prominent?: boolean;
 }

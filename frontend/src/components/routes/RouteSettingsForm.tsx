@@ -5,7 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useAppDispatch } from '@/src/store/hooks';
-
 import { saveSettings } from '@/src/store/routeSettings';
 import { PlaceField } from '../forms/PlaceField';
 import { DateField, TimeField } from '../forms/WhenFields';

@@ -60,7 +60,7 @@ export function pinPainter(map: LeafletMap, onPress: (id: string) => void) {
       const layer =
         shown.get(key) ??
         make(pin)
-          .on('click', () => onPress(pin.id))
+          .on('click', () => pin.endpoint || onPress(pin.id))
           .addTo(map);
       next.set(key, layer);
     };
