@@ -18,6 +18,8 @@ export default defineConfig([
   expo,
   {
     settings: {
+      // Otherwise every imported package is parsed, to check what the type check has.
+      'import/ignore': ['node_modules'],
       'import/resolver': {
         typescript: {
           project: ['frontend/tsconfig.json'],

@@ -17,7 +17,7 @@ module.exports = () => {
     slug: 'multistop',
     version: '0.1.0',
     orientation: 'portrait',
-    userInterfaceStyle: 'light',
+
     icon: './assets/icon.png',
     ios: { bundleIdentifier: appId, config: { usesNonExemptEncryption: false } },
     android: {
