@@ -2,7 +2,8 @@ import { snap } from './support/audit';
 import { becomePro } from './support/billing';
 import { expect, test } from './support/fixtures';
 import { chooseFile } from './support/importing';
-import { hasQueens, NO_QUEENS, queensAddresses, sharedFile } from './support/town';
+import { hasQueens, NO_QUEENS, queensAddresses } from './support/town';
+import { sharedFile } from '../backend/testing/sharedFile';
 
 test.skip(!hasQueens, NO_QUEENS);
 test.use({ town: 'queens' });

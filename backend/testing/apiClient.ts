@@ -1,5 +1,5 @@
 import type { PullReply, PushReply } from '@multistop/core/sync';
-import type { SyncServer } from '../../core/testing/sync/samples';
+import type { SyncServer } from '../../core/testing/sync/phone';
 import type { BackendProcess } from './backendProcess';
 
 export type Callable = Pick<BackendProcess, 'call'>;

@@ -3,6 +3,7 @@ import { appendStops, createRoute, newStop, type StopDraft } from '../src/route'
 import type { LegLookup } from '../src/schedule';
 
 let issued = 0;
+/** Counted, so that a failing case replays exactly. */
 export const nextId = () => `00000000-0000-4000-8000-${String(++issued).padStart(12, '0')}`;
 
 export const SURROUNDINGS = { newId: nextId, now: 1000, today: '2027-03-01', timeZone: 'UTC' };

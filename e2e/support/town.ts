@@ -3,12 +3,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { spawnMultistop, startBackendProcess } from '../../backend/testing/backendProcess';
+import { runMapImport, startBackendProcess } from '../../backend/testing/backendProcess';
 import { sharedFile } from '../../backend/testing/sharedFile';
 
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
-
-export { sharedFile };
 
 const QUEENS_MAP = sharedFile('maps/queens_village_ny.osm.pbf');
 export const hasQueens = existsSync(QUEENS_MAP);
@@ -33,10 +31,7 @@ export async function serveTown(town: Town) {
     WEB_DIR: process.env.WEB_DIR ?? fromRoot('frontend/dist'),
     SUPPORT_AGENTS: SUPPORT_AGENT,
   };
-  if (town === 'queens') {
-    const { exitCode, output } = await spawnMultistop(['map', 'import', QUEENS_MAP], env).ended;
-    if (exitCode !== 0) throw new Error(output);
-  }
+  if (town === 'queens') await runMapImport(QUEENS_MAP, env);
   const backend = await startBackendProcess(['start'], env);
   const codesFor = (email: string) =>
     backend

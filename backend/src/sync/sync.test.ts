@@ -10,7 +10,9 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { histories, playHistory } from '../../../core/testing/sync/history';
-import { nextId, phoneOn, sampleRoute, sampleTerritory } from '../../../core/testing/sync/samples';
+import { nextId } from '../../../core/testing/sampleRoute';
+import { phoneOn } from '../../../core/testing/sync/phone';
+import { routeOfHouses, sampleTerritory } from '../../../core/testing/sync/samples';
 import { syncServerOf } from '../../testing/apiClient';
 import { startTestApp } from '../../testing/testApp';
 import { users } from '../account/tables';
@@ -53,7 +55,7 @@ test('three phones converge through random histories on the real database', asyn
 });
 
 test('a long route comes in pages, and a Done then moves one small record each way', async () => {
-  const doc = startDrive(sampleRoute(2100), undefined, 1);
+  const doc = startDrive(routeOfHouses(2100), undefined, 1);
   const { server, phone } = await account(doc);
   const other = phoneOn(server);
   const pages = vi.spyOn(other, 'pull');
@@ -105,7 +107,7 @@ test('repeating a push changes nothing', async () => {
 });
 
 test('a deleted route takes its records, and later edits bring none back', async () => {
-  const doc = sampleRoute(3);
+  const doc = routeOfHouses(3);
   const { phone, push, stored } = await account(doc);
   const edits = (await stored()).map(({ kind, data }) => ({
     kind,
@@ -126,7 +128,7 @@ test('a stamp from the future is clamped', async () => {
 });
 
 test('bad records are refused by position, and the rest is stored as typed', async () => {
-  const doc = sampleRoute(1);
+  const doc = routeOfHouses(1);
   const { push, stored } = await account(doc);
   const good = territory({ name: 'Nul \u0000 half \ud83d "{a,b}" \\ 🚚' });
   const moved = { kind: 'stop', data: { ...Object.values(doc.stops)[0], routeId: nextId() } };
@@ -160,7 +162,7 @@ test('a driver can neither write as support nor rewrite what support wrote', asy
 });
 
 test("an account can't read, change or delete another's records, even with their ids", async () => {
-  const doc = sampleRoute(2);
+  const doc = routeOfHouses(2);
   const [owner, other] = [await account(doc), await account()];
   const before = await owner.stored();
   const userId = owner.driver.user.id;
@@ -194,7 +196,7 @@ test('a push that carries plan: pro changes nothing', async () => {
 test('a territory drawn offline and synced after Pro expired is kept, and blocks nothing', async () => {
   const { driver, server, phone } = await account();
   await grantPro(backend.db, driver.user.id);
-  const [drawn, doc] = [sampleTerritory(), sampleRoute(1)];
+  const [drawn, doc] = [sampleTerritory(), routeOfHouses(1)];
   doc.route.territoryId = drawn.id;
   phone.replica = saveRoute(saveTerritory(phone.replica, drawn, 1000), doc, 1000);
   await endPro(backend.db, driver.user.id);
@@ -208,7 +210,7 @@ test('a territory drawn offline and synced after Pro expired is kept, and blocks
 });
 
 test('a deleted account leaves no record, and a push already past the guard stores none', async () => {
-  const { driver } = await account(sampleRoute(2));
+  const { driver } = await account(routeOfHouses(2));
   await driver.delete('/account');
   const late = pushRecords(backend.db, driver.user.id, { records: [territory()] }, 'driver');
   await expect(late).rejects.toMatchObject({ status: 401 });
@@ -225,6 +227,6 @@ test('a made-up cursor and too many records are refused by name', async () => {
 });
 
 test('a cursor from ahead of the account starts over', async () => {
-  const { server, stored } = await account(sampleRoute(1));
+  const { server, stored } = await account(routeOfHouses(1));
   expect((await server.pull('999')).records).toEqual(await stored());
 });

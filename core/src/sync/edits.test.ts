@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { nextId, sampleRoute } from '../../testing/sync/samples';
+import { nextId } from '../../testing/sampleRoute';
+import { routeOfHouses } from '../../testing/sync/samples';
 import { editStop, finishStop, removeStop } from '../route';
 import { deleteRoute, emptyReplica, saveImportJob, saveRoute, unsyncedCount } from '.';
 
@@ -10,7 +11,7 @@ function synced(...docs) {
 const queued = (replica, routeId) => Object.keys(replica.outbox[routeId]).sort();
 
 test('an edit stamps and queues one record, and leaves the rest identical', () => {
-  const before = synced(sampleRoute(3), sampleRoute(2));
+  const before = synced(routeOfHouses(3), routeOfHouses(2));
   const [doc, other] = Object.values(before.routes);
   const [edited, untouched] = doc.order.stopIds;
 
@@ -26,14 +27,14 @@ test('an edit stamps and queues one record, and leaves the rest identical', () =
 });
 
 test('an edit on a clock that went back still beats the version that it was made from', () => {
-  const before = synced(sampleRoute(1));
+  const before = synced(routeOfHouses(1));
   const [doc] = Object.values(before.routes);
   const after = saveRoute(before, { ...doc, route: { ...doc.route, name: 'Late' } }, 5);
   expect(after.routes[doc.route.id].route.updatedAt).toBe(1001);
 });
 
 test('a missing stop is deleted with its outcome, and a missing outcome becomes pending', () => {
-  const fresh = sampleRoute(2);
+  const fresh = routeOfHouses(2);
   const [first, second] = fresh.order.stopIds;
   const done = (doc, id) => finishStop(doc, undefined, id, 'done', 1);
   const before = synced(done(done(fresh, first), second));
@@ -48,7 +49,7 @@ test('a missing stop is deleted with its outcome, and a missing outcome becomes 
 });
 
 test('deleting a route leaves one change to send, and no import job', () => {
-  const doc = sampleRoute(5);
+  const doc = routeOfHouses(5);
   const job = { id: nextId(), routeId: doc.route.id, updatedAt: 0 };
   const before = saveImportJob(saveRoute(emptyReplica(), doc, 1000), job, 1000);
   expect(unsyncedCount(before)).toBe(8);

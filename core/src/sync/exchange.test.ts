@@ -1,6 +1,8 @@
 import { expect, test } from 'vitest';
 import { memoryServer } from '../../testing/sync/memoryServer';
-import { nextId, phoneOn, sampleRoute } from '../../testing/sync/samples';
+import { nextId } from '../../testing/sampleRoute';
+import { phoneOn } from '../../testing/sync/phone';
+import { routeOfHouses } from '../../testing/sync/samples';
 import { editStop } from '../route';
 import * as sync from '.';
 
@@ -9,7 +11,7 @@ const { exchangeChanges, saveRoute, unsyncedCount } = sync;
 async function twoPhones() {
   const server = memoryServer();
   const [a, b] = [phoneOn(server), phoneOn(server)];
-  const doc = sampleRoute(2);
+  const doc = routeOfHouses(2);
   const { route, order } = doc;
   a.replica = saveRoute(a.replica, doc, 1000);
   await exchangeChanges(a);
@@ -59,7 +61,7 @@ test('an exchange with nothing new leaves the replica identical', async () => {
 test('a refused record stays on the phone, blocks nothing, and goes once corrected', async () => {
   const { a, b, docOf, note, noteOf } = await twoPhones();
   note(a, 'x'.repeat(501), 2000);
-  a.replica = saveRoute(a.replica, sampleRoute(1), 2000);
+  a.replica = saveRoute(a.replica, routeOfHouses(1), 2000);
   for (const phone of [a, b]) await exchangeChanges(phone);
 
   expect(Object.keys(b.replica.routes)).toHaveLength(2);

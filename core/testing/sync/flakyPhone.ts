@@ -1,5 +1,5 @@
 import { emptyReplica, exchangeChanges, type PushRequest, type Replica } from '../../src/sync';
-import type { SyncServer } from './samples';
+import type { SyncServer } from './phone';
 
 class SignalLost extends Error {}
 

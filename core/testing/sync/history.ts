@@ -4,7 +4,9 @@ import type { RouteDoc } from '../../src/model';
 import * as route from '../../src/route';
 import * as sync from '../../src/sync';
 import { FlakyPhone } from './flakyPhone';
-import { nextId, sampleRoute, sampleTerritory, withNewStops, type SyncServer } from './samples';
+import { nextId, withStops } from '../sampleRoute';
+import type { SyncServer } from './phone';
+import { routeOfHouses, sampleTerritory, houses } from './samples';
 
 const WEIGHTS = {
   advance: 14,
@@ -82,11 +84,11 @@ export async function playHistory(history: History, server: SyncServer, clock: {
         const territory = { ...(held ?? sampleTerritory()), name: `Area ${pick}` };
         phone.edit(sync.saveTerritory(replica, territory, now));
       }
-    } else if (move === 'newRoute' || !doc) save(sampleRoute(3));
+    } else if (move === 'newRoute' || !doc) save(routeOfHouses(3));
     else if (move === 'deleteRoute') {
       deleted.add(doc.route.id);
       phone.edit(sync.deleteRoute(replica, doc.route.id, now));
-    } else if (move === 'addStop' || !stopId) save(withNewStops(doc, 1));
+    } else if (move === 'addStop' || !stopId) save(withStops(doc, houses(1)));
     else if (move === 'deleteStop') {
       deleted.add(stopId);
       save(route.removeStop(doc, stopId));

@@ -9,7 +9,7 @@ import {
   type RecordKey,
   type SyncRecord,
 } from '../../src/sync';
-import type { SyncServer } from './samples';
+import type { SyncServer } from './phone';
 
 const overTheWire = <T>(value: T): T => JSON.parse(JSON.stringify(value));
 

@@ -9,7 +9,7 @@ import { rootReducer } from '@/src/store/rootReducer';
 import { sessionRefused, signedIn } from '@/src/store/session';
 import { chatOpenChanged, retrySync, selectThread, sendMessage } from '@/src/store/sync';
 import { memoryServer } from '../../../../core/testing/sync/memoryServer';
-import { sampleRoute } from '../../../../core/testing/sync/samples';
+import { routeOfHouses } from '../../../../core/testing/sync/samples';
 import { startSync } from '.';
 
 jest.mock('@/src/api/sync');
@@ -20,7 +20,7 @@ const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
 let store, stop, server;
 
 const addRoute = () =>
-  store.dispatch(changeReplica((replica, now) => saveRoute(replica, sampleRoute(1), now)));
+  store.dispatch(changeReplica((replica, now) => saveRoute(replica, routeOfHouses(1), now)));
 const unsynced = () => unsyncedCount(store.getState().replica);
 const deliveries = () => selectThread(store.getState()).map(({ delivery }) => delivery);
 
