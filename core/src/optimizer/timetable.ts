@@ -7,6 +7,8 @@ import type { Tour } from './tour';
 export const LATE_STOP_PENALTY = 2 ** 28;
 /** Just under a second of driving, so that of two equally long days the shorter drive wins. */
 const WAIT_WEIGHT = 1 - 2 ** -10;
+/** Visiting a stop backwards is as much work as this many forwards. */
+const BACKWARD_VISIT = 4;
 
 /**
  * Prices what the windows add to a tour's driving. A missed window is repaired by a "time warp"
@@ -22,6 +24,8 @@ export class Timetable {
   penalty = 0;
   /** Seconds warped in the whole tour. At 0 the penalty is the true one. */
   warp = 0;
+  /** How many timed stops `penaltyAfter` visited the last time: a measure of its work. */
+  visits = 0;
   readonly timedCount: number;
 
   /** By position: how many timed stops come earlier, and the driving and jobs since the last. */
@@ -162,6 +166,7 @@ export class Timetable {
     this.from = this.tour.nodes[i]!;
     this.time = this.clocks[rank]! + this.sinceLastWindow(i);
     this.sum = this.penalties[rank]!;
+    this.visits = 0;
     if (!swap) this.walk(i + 1, j, flipFirst, limit);
     if (j < k) this.walk(j + 1, k, flipSecond, limit);
     if (swap) this.walk(i + 1, j, flipFirst, limit);
@@ -179,12 +184,14 @@ export class Timetable {
     const { timedBefore, approaches, opens, closes, clocks, penalties } = this;
     const { nodes } = this.tour;
     let clock = this.arriveAt(nodes[from]!) - this.sinceTimed[from]!;
+    const first = timedBefore[from]!;
     const end = timedBefore[to + 1]!;
-    for (let rank = timedBefore[from]!; rank < end; rank++) {
+    let rank = first;
+    for (; rank < end; rank++) {
       clock += approaches[rank]!;
       if (clock >= opens[rank]! && clock <= closes[rank]!) continue;
       clock += this.charge(rank, clock);
-      if (this.sum >= limit) return;
+      if (this.sum >= limit) break;
       if (clock === clocks[rank + 1]) {
         // Back on the old schedule, so the rest of this stretch is as it was.
         this.sum += penalties[end]! - penalties[rank + 1]!;
@@ -192,6 +199,7 @@ export class Timetable {
         break;
       }
     }
+    this.visits += rank - first;
     this.from = nodes[to]!;
     this.time = clock + this.sinceLastWindow(to);
   }
@@ -203,6 +211,7 @@ export class Timetable {
     for (let rank = timedBefore[to + 1]! - 1; rank >= timedBefore[from]!; rank--) {
       const arrival = entry + forwards + this.extraBackwards(timedAt[rank]!, to);
       forwards += approaches[rank]!;
+      this.visits += BACKWARD_VISIT;
       if (arrival >= opens[rank]! && arrival <= closes[rank]!) continue;
       entry += this.charge(rank, arrival);
       if (this.sum >= limit) return;

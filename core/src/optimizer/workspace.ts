@@ -11,6 +11,8 @@ const MIN_GAIN = 2 ** -11;
 /** The solution that moves and kicks work on, and the queue of nodes that are worth a look. */
 export class Workspace extends Solution {
   readonly queue: NodeQueue;
+  /** How many more timed stops `attempt` may visit. Once they are spent it refuses every move. */
+  visitsLeft = Infinity;
 
   constructor(
     problem: Problem,
@@ -29,7 +31,10 @@ export class Workspace extends Solution {
     if (move.flipFirst) saving -= tour.reversalCost(move.i + 1, move.j);
     if (move.flipSecond) saving -= tour.reversalCost(move.j + 1, move.k);
     const limit = timetable.penalty * (1 - ROUNDING) + saving - MIN_GAIN;
-    if (limit <= 0 || timetable.penaltyAfter(move, limit) >= limit) return false;
+    if (limit <= 0 || this.visitsLeft <= 0) return false;
+    const penalty = timetable.penaltyAfter(move, limit);
+    this.visitsLeft -= timetable.visits;
+    if (penalty >= limit) return false;
     this.apply(move);
     return true;
   }
