@@ -3,6 +3,7 @@ import { descend } from './descend';
 import { kick } from './kicks';
 import type { Random } from './random';
 import type { Solution } from './solution';
+import { steerWarpRate, STEERING_PERIOD } from './steering';
 import type { Work } from './work';
 import type { Workspace } from './workspace';
 
@@ -16,17 +17,6 @@ const PATIENCE = 0.5;
 
 /** In mean legs. Without windows a tour needs less heat, and a long one has no time to cool. */
 const HEAT = { timed: 3, untimed: 1, cooling: 0.1, stopsAtFullHeat: 100 };
-
-/** The warp rate is steered so that a share of the tours tried meets every window. */
-const STEERING = {
-  period: 10,
-  onTimeShare: 0.3,
-  up: 1.2,
-  urgentUp: 1.7,
-  down: 0.85,
-  least: 0.02,
-  most: 1000,
-};
 
 /** Iterated local search: kick, descend, and keep the result by the rule of simulated annealing. */
 export class Annealer {
@@ -65,8 +55,8 @@ export class Annealer {
       else workspace.copyFrom(current);
 
       if (current.timetable.warp === 0) onTime++;
-      if (count % STEERING.period === 0) {
-        this.steerWarpRate(onTime / STEERING.period);
+      if (count % STEERING_PERIOD === 0) {
+        steerWarpRate(workspace, onTime / STEERING_PERIOD, this.best === undefined);
         yield* this.settle(until);
         current.copyFrom(workspace);
         onTime = 0;
@@ -106,16 +96,5 @@ export class Annealer {
     const heat =
       (timed ? HEAT.timed : HEAT.untimed) * Math.min(1, HEAT.stopsAtFullHeat / tour.last);
     return (tour.driving / tour.last) * heat * HEAT.cooling ** this.progress();
-  }
-
-  private steerWarpRate(onTimeShare: number): void {
-    const { workspace } = this;
-    const { timedCount, warpRate } = workspace.timetable;
-    if (timedCount === 0 || warpRate === Infinity) return;
-    const { up, urgentUp, down, least, most } = STEERING;
-    // Until some tour has met every window, finding one is urgent.
-    const factor = onTimeShare > STEERING.onTimeShare ? down : this.best ? up : urgentUp;
-    workspace.setWarpRate(Math.min(Math.max(warpRate * factor, least), most));
-    if (workspace.timetable.warp > 0) workspace.queueMissed();
   }
 }

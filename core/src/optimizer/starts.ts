@@ -1,7 +1,7 @@
 import type { Annealer } from './annealer';
 import { cheapestGap } from './cheapestGap';
+import { mostOnTime } from './mostOnTime';
 import { nearestNeighbourOrder } from './nearestNeighbour';
-import { onTimeCore } from './onTimeCore';
 import { randomBelow } from './random';
 import type { Solution } from './solution';
 import { deadlineOrder } from './windows';
@@ -51,7 +51,7 @@ export function* descendFrom(
 export function* deadlinesFirst(annealer: Annealer, rest: Solution, share: number): Work<number[]> {
   const { workspace, random, budget } = annealer;
   const { problem } = workspace;
-  const order = yield* onTimeCore(problem, random, budget, budget.used() + share);
+  const order = yield* mostOnTime(problem, random, budget, budget.used() + share);
   const others = rest.tour.order();
   const until = budget.used() + share;
   const onTime = new Set(order);

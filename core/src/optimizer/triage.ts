@@ -4,7 +4,7 @@ import type { Solution } from './solution';
 import { deadlinesFirst, descendFrom } from './starts';
 import type { Work } from './work';
 
-const CORE_SHARE = 0.15;
+const DEADLINES_FIRST_SHARE = 0.15;
 const TRIAGE_UNTIL = 0.8;
 
 /**
@@ -12,7 +12,7 @@ const TRIAGE_UNTIL = 0.8;
  * concedes those, so that the rest can be searched with warps again. Returns where to go on from.
  */
 export function* triage(annealer: Annealer, leastWarped: Solution): Work<Solution> {
-  const order = yield* deadlinesFirst(annealer, leastWarped, CORE_SHARE);
+  const order = yield* deadlinesFirst(annealer, leastWarped, DEADLINES_FIRST_SHARE);
   yield* descendFrom(annealer, order, [Infinity]);
   yield* descendFrom(annealer, leastWarped.tour.order(), [Infinity]);
   yield* annealer.anneal(annealer.best!.snapshot(), TRIAGE_UNTIL);

@@ -9,7 +9,7 @@ const MOST_REMOVED = 6;
 /** Rounds without one more stop on time, for each stop with a deadline, before giving up. */
 const PATIENCE = 20;
 
-interface Core {
+interface Selection {
   /** An order in which no stop is late. */
   kept: number[];
   dropped: number[];
@@ -21,13 +21,13 @@ interface Core {
  * (Christiaens and Vanden Berghe). Every other stop can follow them, so none of those is involved.
  * It works until all fit, it stops gaining, or the budget's use reaches `until`.
  */
-export function* onTimeCore(
+export function* mostOnTime(
   problem: Problem,
   random: Random,
   budget: Budget,
   until: number,
 ): Work<number[]> {
-  function* recreate(kept: number[], stops: readonly number[]): Work<Core> {
+  function* recreate(kept: number[], stops: readonly number[]): Work<Selection> {
     const dropped: number[] = [];
     for (const stop of stops) {
       const gap = budget.used() < until ? onTimeGap(problem, kept, stop) : -1;
@@ -39,23 +39,27 @@ export function* onTimeCore(
   }
 
   const due = deadlineOrder(problem).filter((stop) => problem.latest[stop]! < Infinity);
-  let core = yield* recreate([], due);
+  let current = yield* recreate([], due);
   for (let idle = 0; idle < PATIENCE * due.length; idle++) {
-    if (core.dropped.length === 0 || budget.used() >= until) break;
-    const kept = [...core.kept];
+    if (current.dropped.length === 0 || budget.used() >= until) break;
+    const kept = [...current.kept];
     const removed = kept.splice(
       randomBelow(random, kept.length),
       1 + randomBelow(random, MOST_REMOVED),
     );
-    const [first, second] = random() < 0.5 ? [core.dropped, removed] : [removed, core.dropped];
+    const [first, second] =
+      random() < 0.5 ? [current.dropped, removed] : [removed, current.dropped];
     const next = yield* recreate(kept, [...shuffled(first, random), ...shuffled(second, random)]);
-    if (next.dropped.length < core.dropped.length) idle = 0;
+    if (next.dropped.length < current.dropped.length) idle = 0;
     // Less driving leaves more room, but a little more is let through to keep the search moving.
-    const roomy = next.driving <= core.driving * (1 + random() / kept.length);
-    if (next.kept.length > core.kept.length || (next.kept.length === core.kept.length && roomy))
-      core = next;
+    const roomy = next.driving <= current.driving * (1 + random() / kept.length);
+    if (
+      next.kept.length > current.kept.length ||
+      (next.kept.length === current.kept.length && roomy)
+    )
+      current = next;
   }
-  return core.kept;
+  return current.kept;
 }
 
 /** The gap with the least detour among those that make no stop late, or -1. */
