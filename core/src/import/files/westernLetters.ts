@@ -27,13 +27,21 @@ const WORD = /[A-Za-z\x8a\x8c-\x8f\x9a\x9c-\x9f¡-¥ª¯³¹º¼-ÖØ-öø-ÿ]{3
 const FOUR_ACCENTS = /[^a-z]{4}/i;
 const MOST_WORDS = 300;
 
+/** Undecoded: a character for each byte. */
+function accentedWords(bytes: Uint8Array): string[] {
+  const words = new Set<string>();
+  for (const [word] of isomorphicDecode(bytes).matchAll(WORD)) {
+    if (/[^a-z]/i.test(word) && words.add(word).size === MOST_WORDS) break;
+  }
+  return [...words];
+}
+
 /**
  * Refuses a file that Windows-1252 would give wrong letters. Nothing in a file names its code page,
  * and detection libraries either misname lists of addresses or take seconds on a phone.
  */
 export function requireWesternLetters(bytes: Uint8Array): void {
-  const distinct = [...new Set(isomorphicDecode(bytes).match(WORD))];
-  const accented = distinct.filter((word) => /[^a-z]/i.test(word)).slice(0, MOST_WORDS);
+  const accented = accentedWords(bytes);
   const wordsIn = (encoding: string) =>
     accented.map((word) => legacyHookDecode(isomorphicEncode(word), encoding));
 
