@@ -51,6 +51,14 @@ test('check 8 with a workbook, after an old one is refused', async ({ driver }) 
   await importFourRows(driver, { name: 'stops.xlsx', buffer: Buffer.from(await workbookOf(rows)) });
 });
 
+test('a file that names no encoding shows its accented words for checking', async ({ driver }) => {
+  await openImport(driver);
+  const buffer = Buffer.from(`Address;Label\r\n${HOUSES[0]};Café Müller`, 'latin1');
+  await chooseFile(driver, { name: 'stops.csv', buffer });
+  await expect(driver.text(/check these letters: Café, Müller\./)).toBeVisible();
+  await snap(driver.page, 'import-encoding');
+});
+
 test('failed rows are retried, fixed or skipped, on small and large phones', async ({
   driver,
   page,

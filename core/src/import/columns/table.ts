@@ -19,6 +19,7 @@ export interface Table {
   rows: SheetRow[];
   /** How many cells a row of delimited text should have, when a header says so. */
   expectedCells: number | undefined;
+  doubtfulWords: string[];
 }
 
 export const columnTitle = ({ headers }: Table, column: number) =>
@@ -101,5 +102,6 @@ export function tableOf(sheet: Sheet): Table {
     headers: Array.from({ length: width }, (_, column) => named[column] ?? ''),
     rows: body,
     expectedCells: delimited && header ? named.length : undefined,
+    doubtfulWords: sheet.doubtfulWords ?? [],
   };
 }

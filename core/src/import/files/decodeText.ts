@@ -1,23 +1,22 @@
-import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { utf8toString } from '@exodus/bytes/utf8.js';
-import { wrongKind } from './sheet';
-import { requireWesternLetters } from './westernLetters';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { detect } from 'chardet';
 
-function isUtf8(bytes: Uint8Array): boolean {
-  try {
-    utf8toString(bytes);
-    return true;
-  } catch {
-    return false;
-  }
+const REACH = 1024;
+/** chardet is sure of UTF-8 from four accents on; with fewer, English prose tips it to Latin-1. */
+const COPIES = 4;
+
+/** The bytes around the first accent, since chardet takes 2 s over a full file on Hermes. */
+function sampleOf(bytes: Uint8Array): Uint8Array {
+  const accent = bytes.findIndex((byte) => byte > 127);
+  // Neither end may split a character, of UTF-16 or of UTF-8.
+  const from = Math.max(0, accent - REACH) & ~1;
+  let to = Math.min(bytes.length, accent + REACH);
+  while (to < accent + REACH + 3 && (bytes[to] ?? 0) >> 6 === 0b10) to++;
+  const length = to - from;
+  return new Uint8Array(COPIES * length).map((_, at) => bytes[from + (at % length)]!);
 }
 
-/** Unicode, or else Windows-1252, which is Excel's plain "CSV" in Western Europe and America. */
-export function decodeText(bytes: Uint8Array): string {
-  const unmarked = bytes[1] === 0 ? 'utf-16le' : isUtf8(bytes) ? 'utf-8' : 'windows-1252';
-  const encoding = getBOMEncoding(bytes) ?? unmarked;
-  const text = legacyHookDecode(bytes, encoding);
-  if (text.includes('\0')) throw wrongKind('neither text nor a workbook');
-  if (encoding === 'windows-1252') requireWesternLetters(bytes);
-  return text;
+export function decodeText(bytes: Uint8Array) {
+  const encoding = detect(sampleOf(bytes)) ?? 'UTF-8';
+  return { text: legacyHookDecode(bytes, encoding), isUnicode: encoding.startsWith('UTF') };
 }

@@ -38,8 +38,17 @@ function chooseSeparator(text: string): string {
   return best === 0 ? ',' : (SEPARATORS[scores.indexOf(best)] ?? ',');
 }
 
+function accentedWords(text: string): string[] {
+  const first = text.search(/[^\0-~]/);
+  const words = text.slice(Math.max(0, first - 20), first + SAMPLE_LENGTH).split(/[\s,;|"]+/);
+  const accented = new Set(words.filter((word) => /[^\0-~]/.test(word)));
+  return [...accented].slice(0, 5).map((word) => word.slice(0, 30));
+}
+
 export function readDelimited(bytes: Uint8Array): Sheet {
-  const text = decodeText(bytes).replace(/\r\r?\n|\r/g, '\n');
+  const decoded = decodeText(bytes);
+  const text = decoded.text.replace(/\r\r?\n|\r/g, '\n');
+  if (text.includes('\0')) throw wrongKind('neither text nor a workbook');
   if (/^\s*(<[!?a-z]|\[\s*[[{]|\{\s*["\\])/i.test(text)) throw wrongKind('a document, not a table');
   const delimiter = chooseSeparator(text);
   const rows: SheetRow[] = [];
@@ -61,5 +70,10 @@ export function readDelimited(bytes: Uint8Array): Sheet {
       appendRow(rows, { number, cells: data });
     },
   });
-  return { rows, merges: [], delimited: true };
+  return {
+    rows,
+    merges: [],
+    delimited: true,
+    doubtfulWords: decoded.isUnicode ? [] : accentedWords(text),
+  };
 }

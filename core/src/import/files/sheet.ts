@@ -31,6 +31,8 @@ export interface Sheet {
   merges: Merge[];
   /** From delimited text, where a stray separator shifts the cells after it. */
   delimited: boolean;
+  /** A few words whose letters rest on a guess at the encoding, for the driver to check. */
+  doubtfulWords?: string[];
 }
 
 /** A file that can't be imported at all. The message names the cause and the way out. */

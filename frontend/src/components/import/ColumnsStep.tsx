@@ -49,6 +49,12 @@ export function ColumnsStep({ file, route, mapping, onChange, onBack, onContinue
         </>
       }
     >
+      {table.doubtfulWords.length > 0 && (
+        <Banner
+          tone="caution"
+          text={`This file doesn't name its encoding, so check these letters: ${table.doubtfulWords.join(', ')}. If they are wrong, save it as CSV UTF-8 or .xlsx.`}
+        />
+      )}
       <Card title={`${file.name}: ${showCount(table.rows.length, 'row')}`}>
         {mapping.map((role, column) => (
           <PressRow
