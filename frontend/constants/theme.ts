@@ -14,17 +14,20 @@ export const palette = {
   onDarkFaint: 'rgba(255,255,255,0.08)',
   deepTeal: '#0B5C56',
   brandWash: 'rgba(15,118,110,0.1)',
+  // These two fail contrast, so they only decorate.
+  brightTeal: '#14B8A6',
+  grip: '#94A3B8',
 } as const;
 
-/** `dark` is for text, icons and fills under white text; `bright` fails contrast and only decorates. */
+/** `dark` is for text, icons and fills under white text, and `tint` goes behind it. */
 export const tones = {
-  brand: { bright: '#14B8A6', dark: '#0F766E', tint: '#CCFBF1' },
-  current: { bright: '#F97316', dark: '#C2410C', tint: '#FFF7ED' },
-  done: { bright: '#10B981', dark: '#047857', tint: '#DCFCE7' },
-  caution: { bright: '#F59E0B', dark: '#92400E', tint: '#FEF3C7' },
-  failed: { bright: '#EF4444', dark: '#B91C1C', tint: '#FEE2E2' },
-  notice: { bright: '#3B82F6', dark: '#1D4ED8', tint: '#DBEAFE' },
-  quiet: { bright: '#94A3B8', dark: '#475569', tint: '#E2E8F0' },
+  brand: { dark: '#0F766E', tint: '#CCFBF1' },
+  current: { dark: '#C2410C', tint: '#FFF7ED' },
+  done: { dark: '#047857', tint: '#DCFCE7' },
+  caution: { dark: '#92400E', tint: '#FEF3C7' },
+  failed: { dark: '#B91C1C', tint: '#FEE2E2' },
+  notice: { dark: '#1D4ED8', tint: '#DBEAFE' },
+  quiet: { dark: '#475569', tint: '#E2E8F0' },
 } as const;
 export type Tone = keyof typeof tones;
 

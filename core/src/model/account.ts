@@ -18,7 +18,7 @@ export const verifyRequestSchema = codeRequestSchema.extend({
 
 export const refreshRequestSchema = z.object({ refreshToken: z.string().min(1).max(500) });
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.uuid(),
   email: z.string(),
   plan: z.enum(['free', 'pro']),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pointSchema } from './place';
 
-export const legSchema = z.object({ seconds: z.number().min(0), meters: z.number().min(0) });
+const legSchema = z.object({ seconds: z.number().min(0), meters: z.number().min(0) });
 export type Leg = z.infer<typeof legSchema>;
 
 export const MAX_MATRIX_PAIRS = 10_000;

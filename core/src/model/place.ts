@@ -14,9 +14,9 @@ export const placeSchema = pointSchema.extend({
 export type Place = z.infer<typeof placeSchema>;
 
 /** `address` only when the house number itself was found. */
-export const precisionSchema = z.enum(['address', 'street']);
+const precisionSchema = z.enum(['address', 'street']);
 
-export const foundPlaceSchema = placeSchema.extend({ precision: precisionSchema });
+const foundPlaceSchema = placeSchema.extend({ precision: precisionSchema });
 export type FoundPlace = z.infer<typeof foundPlaceSchema>;
 
 export const placesQuerySchema = z.object({
@@ -33,7 +33,7 @@ export const geocodeRequestSchema = z.object({
   jobId: z.uuid().optional(),
 });
 
-export const geocodedPlaceSchema = foundPlaceSchema.extend({ ambiguous: z.boolean().optional() });
+const geocodedPlaceSchema = foundPlaceSchema.extend({ ambiguous: z.boolean().optional() });
 export type GeocodedPlace = z.infer<typeof geocodedPlaceSchema>;
 
 export const geocodeReplySchema = z.object({ results: z.array(geocodedPlaceSchema.nullable()) });

@@ -48,7 +48,7 @@ export const stopSchema = stampedSchema
   });
 export type Stop = z.infer<typeof stopSchema>;
 
-export const outcomeStatusSchema = z.enum(['pending', 'done', 'failed', 'skipped']);
+const outcomeStatusSchema = z.enum(['pending', 'done', 'failed', 'skipped']);
 export type OutcomeStatus = z.infer<typeof outcomeStatusSchema>;
 
 /** What happened at a stop. It has the stop's id and a stamp of its own. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 const lonLatSchema = z.tuple([z.number(), z.number()]);
 
-export const boundsSchema = z.object({
+const boundsSchema = z.object({
   south: z.number(),
   west: z.number(),
   north: z.number(),

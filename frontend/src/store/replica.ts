@@ -2,7 +2,7 @@ import { emptyReplica, type Replica } from '@multistop/core/sync';
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { AppThunk } from './types';
 
-export const replicaChanged = createAction<Replica>('replica/changed');
+const replicaChanged = createAction<Replica>('replica/changed');
 
 // A plain reducer: the core's updates are immutable already, and Immer would walk every stop.
 export const replicaReducer = (state: Replica = emptyReplica(), action: UnknownAction) =>

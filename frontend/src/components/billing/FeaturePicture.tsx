@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
   },
   sheetRow: { flexDirection: 'row', justifyContent: 'space-between' },
   cell: { height: 7, borderRadius: corner.round, backgroundColor: mapColors.casing },
-  headerCell: { backgroundColor: tones.brand.bright },
+  headerCell: { backgroundColor: palette.brightTeal },
   streets: { backgroundColor: palette.hairline },
   road: { position: 'absolute', backgroundColor: mapColors.minor },
   patch: {

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { corner, depth, mapColors, palette, tones, TOUCH_TARGET } from '@/constants/theme';
+import { corner, depth, mapColors, palette, TOUCH_TARGET } from '@/constants/theme';
 
 /** The sheet's share of the height when low and when tall. */
 const [LOW, TALL] = [0.26, 0.92];
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   handle: { minHeight: TOUCH_TARGET, alignItems: 'center', paddingTop: 8, gap: 8 },
-  grip: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: tones.quiet.bright },
+  grip: { width: 36, height: 4, borderRadius: corner.round, backgroundColor: palette.grip },
 });
