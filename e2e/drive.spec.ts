@@ -40,6 +40,9 @@ test('check 10: Done on every stop completes the route, on buttons that never mo
   await driver.tap('Done');
   await driver.tap('Back to routes');
   await expect(driver.byId('route-card')).toContainText('Completed');
+  await driver.openRoute('Morning round');
+  await expect(driver.byId('route-summary')).toHaveText('4 done');
+  await snap(page, 'editor-completed');
 });
 
 test('Arrive stays, a double tap counts once, and Failed and Skip advance', async ({

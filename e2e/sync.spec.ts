@@ -57,3 +57,27 @@ test('unsynced work outlasts a failing server and a restart', async ({ driver, a
   await second.signIn(driver.email);
   await expect(second.text('Made in an outage')).toBeVisible();
 });
+
+test('a change that the server refuses stays on the phone, and Retry sends it again', async ({
+  driver,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const refusal = { refused: [{ index: 0, reason: 'It is too new.' }], cursor: null };
+  await page.route('**/sync', (route) =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ json: { ...refusal, serverTime: Date.now() } })
+      : route.continue(),
+  );
+  await driver.newRoute('Morning round');
+  await driver.tap('Back');
+  await expect(driver.text(/refused 1 change to “Morning round”.*It is too new/)).toBeVisible();
+  await expectAccessible(page);
+  await snap(page, 'routes-refused');
+
+  await page.unrouteAll();
+  const pushed = page.waitForResponse((reply) => reply.ok() && !!reply.request().postData());
+  await driver.tap('Retry');
+  expect((await (await pushed).json()).refused).toEqual([]);
+  await expect(driver.text(/refused/)).toBeHidden();
+});

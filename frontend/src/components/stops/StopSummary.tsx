@@ -26,7 +26,7 @@ function summaryFlags(visit: Visit, route: Route): Flag[] {
 
 export function StopSummary({ stop, visit, route, children }: Props) {
   return (
-    <Card>
+    <Card testID="stop-summary">
       <View style={layout.columns}>
         <View>
           {visit ? (
