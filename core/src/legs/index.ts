@@ -1,5 +1,5 @@
 export { NO_ROAD } from './block';
-export type { Clock } from './clock';
+export { mapInSlices, type Clock } from './clock';
 export { openLane } from './lane';
 export type { LegIndex, RoadSeconds } from './legIndex';
 export { openLegSupply, type LegSupply, type SupplyPorts } from './legSupply';

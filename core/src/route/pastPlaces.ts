@@ -21,23 +21,19 @@ const placesOfStops = remembered((stops: RouteDoc['stops']) => Object.values(sto
 const placesIn = ({ route, stops }: RouteDoc) =>
   placesOfStops(stops).concat([route.start, route.end].flatMap((at) => (at ? pastPlace(at) : [])));
 
-/**
- * Addresses that the driver has used, in the order of `docs`. A year of routes takes too long for
- * one frame, so `mayGoOn` is awaited before each route, and can end the search.
- */
-export async function findPastPlaces(
-  docs: RouteDoc[],
-  query: string,
-  mayGoOn: () => Promise<boolean>,
-): Promise<FoundPlace[]> {
-  const beginnings = wordsOf(query).match(/ \S+/g);
+/** Gathers matching addresses a route at a time, since a year of routes is too much for a frame. */
+export function openPastSearch(query: string) {
+  const beginnings = wordsOf(query).match(/ \S+/g) ?? [];
   const found = new Map<string, FoundPlace>();
-  for (const doc of docs) {
-    if (!beginnings || found.size >= LIMIT || !(await mayGoOn())) break;
-    for (const { place, words } of placesIn(doc)) {
-      const matches = beginnings.every((beginning) => words.includes(beginning));
-      if (matches && !found.has(place.address)) found.set(place.address, place);
-    }
-  }
-  return [...found.values()].slice(0, LIMIT);
+  const wantsMore = () => beginnings.length > 0 && found.size < LIMIT;
+  return {
+    wantsMore,
+    lookIn(doc: RouteDoc): void {
+      for (const { place, words } of wantsMore() ? placesIn(doc) : []) {
+        const matches = beginnings.every((beginning) => words.includes(beginning));
+        if (matches && !found.has(place.address)) found.set(place.address, place);
+      }
+    },
+    places: () => [...found.values()].slice(0, LIMIT),
+  };
 }
