@@ -113,6 +113,16 @@ describe('search', () => {
     expect(missing).toEqual({ ...neighbour, address: 'Dorfstrasse, Vaduz', precision: 'street' });
   });
 
+  it('puts a missing house on the part of a long street whose numbers come closest', async () => {
+    const boulevard = townOf([
+      ['Springfield Boulevard', ['93-04', '94-50'], 'Queens Village', '11428'],
+      ['Springfield Boulevard', ['115-08', '116-31'], 'Cambria Heights', '11411'],
+    ]);
+    const townFor = async (query, near) => (await boulevard.search(query, near))[0].address;
+    expect(await townFor('115-20 Springfield Blvd', { lat: 47, lon: 9 })).toContain('Cambria');
+    expect(await townFor('93-20 Springfield Blvd', { lat: 47.01, lon: 9 })).toContain('Village');
+  });
+
   it('puts the nearer of two equal matches first', async () => {
     const [hollis, elmont] = await american.search('12 Main St', { lat: 47, lon: 9 });
     expect(await american.search('12 Main St', { lat: 47.11, lon: 9 })).toEqual([elmont, hollis]);

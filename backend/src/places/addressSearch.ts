@@ -25,6 +25,8 @@ const TIE = COST.variant / 2;
 const CACHED_HOUSES = 150_000;
 /** Two matches this close are one door. */
 const SAME_PLACE_METERS = 100;
+/** A street with no mapped houses ranks as if its nearest number were this far off. */
+const UNKNOWN_GAP = 100;
 
 type HouseLoader = (streetIds: number[]) => Promise<Map<number, House[]>>;
 
@@ -37,9 +39,11 @@ interface Match {
   doubtful: boolean;
 }
 
-/** Nearness settles ties, and never outweighs a better reading. */
+/** Grows with `amount`, but too slowly to outweigh a better reading. */
+const tieBreak = (amount: number) => COST.variant * Math.min(1, Math.log1p(amount) / 13);
+
 const remoteness = (point: Point, near?: Point) =>
-  near ? (COST.variant / 13) * Math.log1p(metersBetween(point, near) / 100) : 0;
+  near ? tieBreak(metersBetween(point, near) / 100) : 0;
 
 const byCost = (a: { cost: number }, b: { cost: number }) => a.cost - b.cost;
 
@@ -155,8 +159,9 @@ export class AddressSearch {
         match(pointOf(house), cost + postcodeCost(house[3], whereabouts), house),
       );
     }
-    const neighbour = finder?.nearest(number);
-    return [match(neighbour ? pointOf(neighbour) : street, COST.missingHouse)];
+    // A long street has a part in each town, and the house is in the one whose numbers come closest.
+    const { house, gap = UNKNOWN_GAP } = finder?.nearest(number) ?? {};
+    return [match(house ? pointOf(house) : street, COST.missingHouse + tieBreak(gap))];
   }
 }
 

@@ -119,8 +119,8 @@ export class HouseFinder {
     return [];
   }
 
-  /** Where a missing number most likely is. */
-  nearest(typed: Token[]): House | undefined {
+  /** Where a missing number most likely is, and how many numbers away from it that house is. */
+  nearest(typed: Token[]): { house: House; gap: number } | undefined {
     const rank = (number: string) => {
       const [, first = 0, second = 0] = /(\d+)(?:-(\d+))?/.exec(number) ?? [];
       return this.numberedByBlock && second ? +first * 100 + +second : +first;
@@ -131,6 +131,6 @@ export class HouseFinder {
       const gap = Math.abs(rank(house[0]) - wanted);
       if (!best || gap < best.gap) best = { house, gap };
     }
-    return best?.house;
+    return best;
   }
 }
