@@ -70,6 +70,24 @@ describe('Optimize', () => {
     expect(rig.table().pending.map((visit) => visit.number)).toEqual([1, 3, 5, 4, 2]);
   });
 
+  it('offers Undo when an addition reorders a started route, and not before Start', async () => {
+    const planned = tangled();
+    planned.add([minutesAway(6)]);
+    await planned.settle();
+    expect([places(planned), planned.status.result]).toEqual([[1, 2, 3, 4, 5, 6], null]);
+
+    const rig = tangled();
+    start(rig);
+    rig.add([minutesAway(6)]);
+    const slotted = places(rig);
+    await rig.settle();
+    expect(places(rig)).not.toEqual(slotted);
+    expect(rig.status.result.savedSeconds).toBeGreaterThan(0);
+    rig.planner.undo(rig.routeId);
+    await rig.settle();
+    expect(places(rig)).toEqual(slotted);
+  });
+
   it('neither orders nor fetches for stops that are set aside', async () => {
     const rig = tangled();
     const corners = [[0, -1], [0.035, -1], [0.035, 1], [0, 1]]; // prettier-ignore

@@ -41,7 +41,9 @@ export function openRuns(ports: PlannerPorts, legs: LegSupply, retries: Retries,
 
   function apply(routeId: string, cause: Cause, finding: Finding) {
     const { outing, order, rough } = finding;
-    const replaced = cause === 'asked' ? outing.stops : undos.replacedIn(routeId);
+    // The van is loaded by then, so a late addition's reshuffle is shown and can be undone.
+    const announced = cause === 'asked' || !!read(routeId)?.doc.drive;
+    const replaced = announced ? outing.stops : undos.replacedIn(routeId);
     end(routeId);
     edit(routeId, (doc) => reorderStops(doc, idsOf(order), true));
     // Sharpening carries on an Optimize, so Undo still leads to the order before that.

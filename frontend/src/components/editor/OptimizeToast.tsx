@@ -7,7 +7,7 @@ import { Toast } from '../ui';
 
 const SHOWN_MS = 10_000;
 
-/** What Optimize gained, with Undo. */
+/** What a new order gained, with Undo. */
 export function OptimizeToast({ routeId }: { routeId: string }) {
   const dispatch = useAppDispatch();
   const result = useAppSelector((state) => selectOptimizing(state, routeId).result);
@@ -21,13 +21,13 @@ export function OptimizeToast({ routeId }: { routeId: string }) {
   const minutes = Math.round(result.savedSeconds / 60);
   const rescued = result.lateBefore - result.lateAfter;
   const gains = [
-    minutes > 0 && `Saved ${showMinutes(minutes)}`,
+    minutes > 0 && `saves ${showMinutes(minutes)}`,
     rescued > 0 && `${showCount(rescued, 'more stop')} on time`,
   ].filter(Boolean);
   if (!result.reordered) return <Toast text="No faster order found" />;
   return (
     <Toast
-      text={gains.join(' · ') || 'Slightly better order'}
+      text={`New order: ${gains.join(', ') || 'slightly shorter'}`}
       action={{ title: 'Undo', onPress: () => dispatch(undoOptimize(routeId)) }}
     />
   );
