@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseClockTime, writeClockTime } from '../schedule';
+import { lacksHalfOfDay, parseClockTime, writeClockTime } from '../schedule';
 
 export const TIME_EXAMPLE = 'Enter a time, like 9:30 or 2pm.';
 
@@ -7,6 +7,7 @@ export const TIME_EXAMPLE = 'Enter a time, like 9:30 or 2pm.';
 export const typedTime = z.string().transform((text, context) => {
   const minutes = parseClockTime(text);
   if (minutes === null && text.trim() !== '') context.addIssue(TIME_EXAMPLE);
+  if (lacksHalfOfDay(text)) context.addIssue('Morning or afternoon? Add am or pm.');
   return minutes;
 });
 

@@ -33,6 +33,12 @@ describe('the stop form', () => {
     expect(errorsOf(save('08:00', { serviceMin }))).toEqual(['serviceMin']);
   });
 
+  it('asks whether a bare 2 is morning or afternoon', () => {
+    expect(save('08:00', { from: '2', to: '4pm' }).error.issues).toMatchObject([
+      { message: expect.stringContaining('am or pm'), path: ['from'] },
+    ]);
+  });
+
   it('names each field that is wrong', () => {
     expect(errorsOf(save('08:00', { notes: 'x'.repeat(501), from: 'soon' }))).toEqual([
       'notes',

@@ -1,3 +1,3 @@
-export { changesFrom } from './fields';
+export { changesFrom, typedTime } from './fields';
 export * from './routeForm';
 export * from './stopForm';

@@ -22,6 +22,9 @@ export function parseClockTime(text: string): number | null {
   return minutes <= MINUTES_PER_DAY ? minutes : null;
 }
 
+/** A bare 1 to 6, which is as often meant for the afternoon as for the night. */
+export const lacksHalfOfDay = (text: string) => /^[1-6]$/.test(text.trim());
+
 /** `HH:MM`, whichever day the time falls on. */
 export function writeClockTime(minutes: number): string {
   const pad = (value: number) => String(value).padStart(2, '0');

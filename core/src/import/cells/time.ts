@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { MINUTES_PER_DAY } from '../../model';
-import { parseClockTime } from '../../schedule';
+import { lacksHalfOfDay, parseClockTime } from '../../schedule';
 import { isNumberCell, type Cell, type NumberCell } from '../files/sheet';
 import { BadCell, decimal, quantityText, SHORT_MONTH, shownText } from './text';
 
@@ -54,7 +54,7 @@ function readClock(text: string): CellTime {
   if (isAmbiguous) throw new BadCell('could be minutes or a fraction; write it like 9:30');
   if (isFraction) return fromSerial(decimal(text));
   const clock = text.replace(/^(\d+)[.,]0$|(:\d\d:\d\d)\.\d+$|^12 (?=noon)/, '$1$2');
-  if (/^[1-6]$/.test(clock)) throw new BadCell('could be morning or afternoon; add am or pm');
+  if (lacksHalfOfDay(clock)) throw new BadCell('could be morning or afternoon; add am or pm');
   const minutes = parseClockTime(clock);
   if (minutes === null) throw notATime();
   return { minutes };

@@ -1,4 +1,4 @@
-import { parseClockTime } from '@multistop/core/schedule';
+import { typedTime } from '@multistop/core/forms';
 import { useState } from 'react';
 import { BROWSER_FONT, palette, space, TOUCH_TARGET, typeScale } from '@/constants/theme';
 import { showClockTime } from '@/src/services/device/locale';
@@ -16,7 +16,7 @@ export function TimeField({
   ref,
 }: WhenFieldProps) {
   const [typed, setTyped] = useState<string | null>(null);
-  const minutes = parseClockTime(value);
+  const minutes = typedTime.safeParse(value).data ?? null;
   return (
     <Field
       ref={ref}
