@@ -70,3 +70,13 @@ it('thins 2,000 pins to what fits, keeping the prominent one numbered', () => {
   expect(numbered.length).toBeLessThanOrEqual(15 * 10 + 1);
   expect(dots.length).toBeLessThanOrEqual(28 * 18);
 });
+
+it('draws a crowded or unlabelled pin as a dot, on a short route too', () => {
+  const view = { south: 0, west: 0, north: 1, east: 1, width: 100, height: 100 };
+  const pins = [
+    { label: '1', lat: 0.5, lon: 0.5 },
+    { label: '2', lat: 0.5, lon: 0.6 },
+    { label: '', lat: 0.1, lon: 0.1 },
+  ];
+  expect(thinPins(pins, view)).toEqual({ numbered: pins.slice(0, 1), dots: pins.slice(1) });
+});

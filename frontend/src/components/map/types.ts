@@ -4,7 +4,7 @@ import type { Tone } from '@/constants/theme';
 
 export interface MapPin extends Point {
   id: string;
-  /** A stop's number, or a letter. */
+  /** A stop's number, or a letter. A pin without one is a dot. */
   label: string;
   tone: Tone;
   /** Not a stop, so a tap on it leads nowhere. */

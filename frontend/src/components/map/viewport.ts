@@ -30,7 +30,8 @@ export function boundsAround(points: Point[]): Bounds | undefined {
   };
 }
 
-const ALWAYS_NUMBERED = 25;
+/** Few enough to draw before the map has said what it shows. */
+const FEW_PINS = 25;
 const NUMBERED_CELL = 27;
 const DOT_CELL = 14;
 
@@ -39,10 +40,9 @@ const DOT_CELL = 14;
  * long the route, the map holds no more markers than fit on it.
  */
 export function thinPins(pins: MapPin[], view: Viewport | null) {
-  if (pins.length <= ALWAYS_NUMBERED) return { numbered: pins, dots: [] };
+  if (!view) return { numbered: pins.length <= FEW_PINS ? pins : [], dots: [] };
   const numbered: MapPin[] = [];
   const dots: MapPin[] = [];
-  if (!view) return { numbered, dots };
 
   const placed: { x: number; y: number }[] = [];
   const dotted = new Set<number>();
@@ -55,8 +55,9 @@ export function thinPins(pins: MapPin[], view: Viewport | null) {
 
     const crowds = (other: { x: number; y: number }) =>
       Math.abs(other.x - x) < NUMBERED_CELL && Math.abs(other.y - y) < NUMBERED_CELL;
-    if (pin.prominent || !placed.some(crowds)) {
-      placed.push({ x, y });
+    if (pin.prominent || (pin.label && !placed.some(crowds))) {
+      // The first stop is often beside the start, and must keep its number.
+      if (!pin.endpoint) placed.push({ x, y });
       numbered.push(pin);
     } else {
       dotted.add(cell);

@@ -1,6 +1,6 @@
 import { MAX_TERRITORY_CORNERS, type Point, type Stop } from '@multistop/core/model';
 import { addCorner, type Outline } from '@multistop/core/territory';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { RouteMap, type MapPin } from '../map';
@@ -26,6 +26,17 @@ export function OutlineMap({ stops, outside, outline, territoryId, onChange }: P
   );
   const tap = ({ lat, lon }: Point) => onChange(addCorner(outline, [lon, lat]));
   const none = outline.length === 0;
+  const [cleared, setCleared] = useState<{ territoryId: string; outline: Outline }>();
+  const restorable = cleared?.territoryId === territoryId ? cleared.outline : undefined;
+  function clear() {
+    setCleared({ territoryId, outline });
+    onChange([]);
+  }
+  function undo() {
+    if (!none) return onChange(outline.slice(0, -1));
+    setCleared(undefined);
+    onChange(restorable ?? []);
+  }
   return (
     <View style={layout.fill}>
       <RouteMap
@@ -51,16 +62,16 @@ export function OutlineMap({ stops, outside, outline, territoryId, onChange }: P
         <IconButton
           floating
           icon="arrow-undo-outline"
-          label="Undo last corner"
-          disabled={none}
-          onPress={() => onChange(outline.slice(0, -1))}
+          label={none ? 'Undo clearing' : 'Undo last corner'}
+          disabled={none && !restorable}
+          onPress={undo}
         />
         <IconButton
           floating
-          icon="refresh-outline"
+          icon="backspace-outline"
           label="Clear corners"
           disabled={none}
-          onPress={() => onChange([])}
+          onPress={clear}
         />
       </View>
     </View>
