@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { useShortScreen } from '@/src/hooks/useShortScreen';
 import { useTimetable } from '@/src/hooks/useTimetable';
 import { navigateTo } from '@/src/services/device/handOff';
 import { useAppDispatch } from '@/src/store/hooks';
@@ -30,6 +31,11 @@ export function Drive({ doc }: { doc: RouteDoc }) {
   const currentId = current?.stop.id ?? '';
   const settled = useSettled(currentId);
   const end = endOf(route);
+  // On a short phone the card reaches the buttons, and a bar above them would put Undo on Skip.
+  const undoOnTop = useShortScreen();
+  const undoBar = undoable && (
+    <Toast text={undoable.text} action={{ title: 'Undo', onPress: undoable.undo }} />
+  );
 
   const underWay = current !== undefined;
   useEffect(() => {
@@ -45,7 +51,7 @@ export function Drive({ doc }: { doc: RouteDoc }) {
   return (
     <Screen
       selfManaged
-      header={<DriveHeader route={route} table={table} />}
+      header={<DriveHeader route={route} table={table} notice={undoOnTop && undoBar} />}
       footer={
         current ? (
           <DriveButtons
@@ -95,9 +101,7 @@ export function Drive({ doc }: { doc: RouteDoc }) {
       />
       <View style={styles.notices}>
         <NoticeToast />
-        {undoable && (
-          <Toast text={undoable.text} action={{ title: 'Undo', onPress: undoable.undo }} />
-        )}
+        {!undoOnTop && undoBar}
       </View>
     </Screen>
   );

@@ -1,12 +1,20 @@
 import type { Route } from '@multistop/core/model';
 import type { Timetable } from '@multistop/core/schedule';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '@/constants/theme';
 import { showEta } from '@/src/services/device/locale';
 import { BarHeader, IconButton, layout, Pill, ProgressBar, Txt } from '../ui';
 
-export function DriveHeader({ route, table }: { route: Route; table: Timetable }) {
+interface Props {
+  route: Route;
+  table: Timetable;
+  /** Floats over the progress. */
+  notice: ReactNode;
+}
+
+export function DriveHeader({ route, table, notice }: Props) {
   const navigation = useNavigation();
   const { finished, pending, finishAt, estimated } = table;
   const total = finished.length + pending.length;
@@ -34,6 +42,7 @@ export function DriveHeader({ route, table }: { route: Route; table: Timetable }
           {underWay && finishAt !== null && <Txt kind="note">Ends {showEta(finishAt, route)}</Txt>}
         </View>
         <ProgressBar label="Stops finished" fraction={total > 0 ? finished.length / total : 0} />
+        {notice && <View style={styles.notice}>{notice}</View>}
       </View>
     </View>
   );
@@ -44,4 +53,5 @@ const styles = StyleSheet.create({
   edit: { marginRight: -space.md },
   progress: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
   figures: { minHeight: 20 },
+  notice: { ...StyleSheet.absoluteFill, justifyContent: 'center', paddingHorizontal: space.sm },
 });

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { corner, depth, mapColors, palette, TOUCH_TARGET } from '@/constants/theme';
+import { useShortScreen } from '@/src/hooks/useShortScreen';
 
 /** The sheet's share of the height when low and when tall. */
 const [LOW, TALL] = [0.26, 0.92];
-/** On a short phone the list needs more of it than the map does. */
-const restingShare = (windowHeight: number) => (windowHeight < 700 ? 0.74 : 0.6);
+
 const SETTLE = { duration: 220 };
 
 interface Props {
@@ -20,7 +20,8 @@ interface Props {
 /** A map with a sheet over its lower part. Only the handle drags, so the list scrolls freely. */
 export function MapSheet({ map, summary, children }: Props) {
   const [height, setHeight] = useState(0);
-  const resting = restingShare(useWindowDimensions().height);
+  // On a short phone the list needs more of the height than the map does.
+  const resting = useShortScreen() ? 0.74 : 0.6;
   const [rest, setRest] = useState(resting);
   const share = useSharedValue(resting);
   const settle = (at: number) => {
