@@ -35,6 +35,8 @@ for (const [width, height] of [
     await expect(driver.byId('search-results')).toContainText('Maple');
     await check('search');
     await driver.field('Add a stop').fill('wedding');
+    await expect(driver.byId('label-match').getByTestId('stop-number')).toHaveText('1');
+    await check('label');
     await driver.byId('label-match').click();
     await check('stop');
     await driver.tap('Back');
@@ -46,6 +48,11 @@ for (const [width, height] of [
     await driver.tap('Back');
     await driver.startDriving();
     await check('drive');
+    await driver.tap('Arrive');
+    await check('drive-undo');
+    const [undo, card] = [driver.button('Undo'), driver.byId('current-stop')];
+    const [bar, box] = [await undo.boundingBox(), await card.boundingBox()];
+    expect(bar.y + bar.height <= box.y || bar.y >= box.y + box.height).toBe(true);
     await driver.tap('Back');
     await driver.tap('Back');
     await check('routes');

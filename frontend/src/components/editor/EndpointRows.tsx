@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
-import { showClockTime, showDay, showEta, showTime } from '@/src/services/device/locale';
+import { showClockTime, showDay, showDayOf, showEta, showTime } from '@/src/services/device/locale';
 import { useAppDispatch } from '@/src/store/hooks';
 import { saveSettings } from '@/src/store/routeSettings';
 import { PlacePicker } from '../search/PlacePicker';
@@ -27,7 +27,7 @@ export const StartRow = memo(function StartRow({ route, startedAt, near }: Start
       <ItineraryRow
         marker={<NumberDisc icon="home" tone="notice" />}
         title={splitAddress(route.start.address)[0]}
-        detail={`Start · ${showDay(route.date)}`}
+        detail={`Start · ${startedAt ? showDayOf(startedAt, route) : showDay(route.date)}`}
         time={startedAt ? showTime(startedAt, route.timeZone) : showClockTime(route.startTime)}
         trailing={<HandleGap />}
         onPress={() => navigation.navigate('RouteSettings', { routeId: route.id })}

@@ -102,6 +102,7 @@ export function RouteEditor({ doc }: { doc: RouteDoc }) {
     >
       <StopSearch
         doc={doc}
+        table={table}
         onAdd={add}
         notices={
           <>

@@ -38,9 +38,7 @@ export function SpotlitStop({ visit, route, added }: Props) {
         visit={visit}
         route={route}
         {...(added && {
-          detail: route.autoOptimize
-            ? 'Added. Tap for a window or notes.'
-            : 'Added last: auto-optimize is off.',
+          detail: route.autoOptimize ? 'Added. Tap to edit.' : 'Added last: auto-optimize is off.',
         })}
         onPress={() => {
           setShown(false);

@@ -1,6 +1,6 @@
 import type { FoundPlace, RouteDoc } from '@multistop/core/model';
-import { draftFromSearch, type StopDraft } from '@multistop/core/route';
-import { isSamePoint } from '@multistop/core/schedule';
+import { draftFromSearch, stopsLabelled, type StopDraft } from '@multistop/core/route';
+import { isSamePoint, type Timetable } from '@multistop/core/schedule';
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 import { palette, space, tones } from '@/constants/theme';
@@ -16,6 +16,7 @@ import { LabelMatches } from './LabelMatches';
 
 interface Props {
   doc: RouteDoc;
+  table: Timetable;
   onAdd: (draft: StopDraft) => void;
   /** What the results drop over. Typing doesn't render it again. */
   children: ReactNode;
@@ -23,7 +24,7 @@ interface Props {
   notices: ReactNode;
 }
 
-export function StopSearch({ doc, onAdd, children, notices }: Props) {
+export function StopSearch({ doc, table, onAdd, children, notices }: Props) {
   const dispatch = useAppDispatch();
   const input = useRef<TextInput>(null);
   const [text, setText] = useState('');
@@ -33,6 +34,8 @@ export function StopSearch({ doc, onAdd, children, notices }: Props) {
     doc.stops[doc.order.stopIds[0] ?? ''] ?? doc.route.start ?? undefined,
   );
   const { locating, locate } = useLocate(onAdd, (problem) => dispatch(noticeShown(problem)));
+
+  const labelled = stopsLabelled(doc, text);
 
   function pick(place: FoundPlace) {
     onAdd(draftFromSearch(place, text));
@@ -72,13 +75,20 @@ export function StopSearch({ doc, onAdd, children, notices }: Props) {
             style={styles.results}
             contentContainerStyle={{ paddingBottom: keyboardHeight }}
           >
-            <LabelMatches doc={doc} text={text} onOpen={() => setText('')} />
-            <SearchResults
-              search={search}
-              icon="add-circle-outline"
-              onPick={pick}
-              isOnRoute={(place) => Object.values(doc.stops).some((at) => isSamePoint(at, place))}
+            <LabelMatches
+              stops={labelled}
+              routeId={doc.route.id}
+              table={table}
+              onOpen={() => setText('')}
             />
+            {(labelled.length === 0 || search.places.length > 0) && (
+              <SearchResults
+                search={search}
+                icon="add-circle-outline"
+                onPick={pick}
+                isOnRoute={(place) => Object.values(doc.stops).some((at) => isSamePoint(at, place))}
+              />
+            )}
           </ScrollView>
         )}
       </View>

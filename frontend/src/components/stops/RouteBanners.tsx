@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { showClockTime, showCount, showMinutes } from '@/src/services/device/locale';
 import { useAppSelector } from '@/src/store/hooks';
+import { selectOptimizing } from '@/src/store/optimizing';
 import { Banner } from '../ui';
 
 interface Props {
@@ -16,10 +17,12 @@ interface Props {
 /** What is wrong with the plan as a whole. */
 export function RouteBanners({ route, table, onShow }: Props) {
   const online = useAppSelector((state) => state.device.online);
+  const optimizing = useAppSelector((state) => selectOptimizing(state, route.id).running);
   const late = table.pending.filter((visit) => visit.lateMin > 0);
   const [firstLate] = late;
   const texts = [
-    late.length > 0 && `${showCount(late.length, 'stop')} will be late.`,
+    late.length > 0 &&
+      `${showCount(late.length, 'stop')} ${optimizing ? 'late so far…' : 'will be late.'}`,
     route.endTime !== null &&
       table.overtimeMin > 0 &&
       `Finishes ${showMinutes(table.overtimeMin)} after the ${showClockTime(route.endTime)} end time.`,

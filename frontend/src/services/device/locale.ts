@@ -73,6 +73,7 @@ export function showWindow({ windowStart, windowEnd }: TimeWindow, route?: Route
 
 /** A route's `YYYY-MM-DD`. */
 export const showDay = (date: string) => dayFormat(Date.parse(date), 'UTC');
+export const showDayOf = (instant: number, route: Route) => dayFormat(instant, route.timeZone);
 export const showWeekday = (date: string) => weekdayFormat(Date.parse(date), 'UTC');
 export const showLongDate = (instant: number) => longDateFormat(instant, phoneTimeZone());
 
