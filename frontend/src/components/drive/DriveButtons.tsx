@@ -16,7 +16,7 @@ interface Props {
 export function DriveButtons({ visit, settled, onArrive, onFinish }: Props) {
   const handOff = useHandOff();
   const arrived = visit.arrivedAt !== null;
-  const shared = { size: 'large', disabled: !settled, style: styles.outcome } as const;
+  const finish = (ending: Ending) => settled && onFinish(ending);
   return (
     <>
       <Button
@@ -25,29 +25,30 @@ export function DriveButtons({ visit, settled, onArrive, onFinish }: Props) {
         title="Navigate"
         onPress={() => handOff(navigateTo(visit.stop), 'navigation')}
       />
-      <View style={layout.row}>
+      <View style={[layout.row, !settled && styles.untouchable]}>
         <Button
-          {...shared}
+          {...OUTCOME}
           look="outlined"
           title={arrived ? 'Arrived' : 'Arrive'}
-          disabled={!settled || arrived}
-          style={arrived ? layout.fill : styles.outcome}
+          disabled={arrived}
           onPress={onArrive}
         />
         <Button
-          {...shared}
+          {...OUTCOME}
           look="outlined"
           tone="failed"
           title="Failed"
-          onPress={() => onFinish('failed')}
+          onPress={() => finish('failed')}
         />
-        <Button {...shared} tone="done" title="Done" onPress={() => onFinish('done')} />
+        <Button {...OUTCOME} tone="done" title="Done" onPress={() => finish('done')} />
       </View>
     </>
   );
 }
 
+const OUTCOME = { size: 'large', style: layout.fill } as const;
+
 const styles = StyleSheet.create({
-  // The pause against double taps is too short to be worth dimming for.
-  outcome: { flex: 1, opacity: 1 },
+  // Disabling the buttons between stops would take the keyboard's focus off them.
+  untouchable: { pointerEvents: 'none' },
 });
