@@ -1,7 +1,7 @@
 import type { Route } from '@multistop/core/model';
 import type { Timetable } from '@multistop/core/schedule';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette, space } from '@/constants/theme';
 import { showEta } from '@/src/services/device/locale';
@@ -15,24 +15,13 @@ interface Props {
 }
 
 export function DriveHeader({ route, table, notice }: Props) {
-  const navigation = useNavigation();
   const { finished, pending, finishAt, estimated } = table;
   const total = finished.length + pending.length;
   const allDone = finished.every((visit) => visit.status === 'done');
   const underWay = pending.length > 0;
   return (
     <View style={styles.header}>
-      <BarHeader
-        title={route.name}
-        right={
-          <IconButton
-            icon="list-outline"
-            label="Edit route"
-            style={styles.edit}
-            onPress={() => navigation.navigate('RouteEditor', { routeId: route.id }, { pop: true })}
-          />
-        }
-      />
+      <TitleBar route={route} />
       <View style={styles.progress}>
         <View style={[layout.row, styles.figures]}>
           <Txt kind="label" style={layout.fill}>
@@ -47,6 +36,23 @@ export function DriveHeader({ route, table, notice }: Props) {
     </View>
   );
 }
+
+const TitleBar = memo(function TitleBar({ route }: { route: Route }) {
+  const navigation = useNavigation();
+  return (
+    <BarHeader
+      title={route.name}
+      right={
+        <IconButton
+          icon="list-outline"
+          label="Edit route"
+          style={styles.edit}
+          onPress={() => navigation.navigate('RouteEditor', { routeId: route.id }, { pop: true })}
+        />
+      }
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   header: { backgroundColor: palette.card },

@@ -70,7 +70,7 @@ export const StopList = memo(function StopList({ doc, table, selectedId, ref }: 
         ref={list}
         data={shown}
         keyExtractor={(visit) => visit.stop.id}
-        initialNumToRender={5}
+        initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
         keyboardDismissMode="on-drag"

@@ -1,6 +1,6 @@
 import { LOCKED_MESSAGE, setLocked } from '@multistop/core/route';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { corner, palette, space, tones } from '@/constants/theme';
 import { useProGate } from '@/src/hooks/useProGate';
@@ -22,6 +22,10 @@ export const Toolbar = memo(function Toolbar({
   const navigation = useNavigation();
   const gate = useProGate();
   const optimizing = useAppSelector((state) => selectOptimizing(state, routeId).running);
+
+  // The stops get the screen's first frame, with the toolbar's place kept.
+  const opening = useDeferredValue(false, true);
+  if (opening) return <View style={styles.toolbar} />;
 
   const proTool = (feature: 'Import' | 'Territory', icon: IconName) => (
     <Tool
@@ -96,11 +100,12 @@ function Tool({ title, icon, onPress, busy = false, pro }: ToolProps) {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
+    minHeight: 53,
     paddingHorizontal: space.xs,
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
   },
-  tool: { flex: 1, minHeight: 52, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tool: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   icon: { height: 24, flexDirection: 'row', alignItems: 'center', gap: 2 },
   pro: {
     paddingHorizontal: space.xs,

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { palette } from '@/constants/theme';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
@@ -11,6 +11,6 @@ interface Props {
 }
 
 /** Decoration only: whatever holds an icon carries the label. */
-export function Icon({ name, size = 20, color = palette.supporting }: Props) {
+export const Icon = memo(function Icon({ name, size = 20, color = palette.supporting }: Props) {
   return <Ionicons name={name} size={size} color={color} aria-hidden />;
-}
+});

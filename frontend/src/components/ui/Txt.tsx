@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { palette, typeScale } from '@/constants/theme';
 
@@ -7,14 +8,14 @@ interface Props extends TextProps {
   center?: boolean;
 }
 
-export function Txt({ kind = 'body', color, center, style, ...rest }: Props) {
+export const Txt = memo(function Txt({ kind = 'body', color, center, style, ...rest }: Props) {
   return (
     <Text
       {...rest}
       style={[styles.base, styles[kind], !!color && { color }, center && styles.center, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   base: { color: palette.ink },
