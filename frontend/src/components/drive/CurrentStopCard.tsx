@@ -9,6 +9,7 @@ import { Flags } from '../stops/Flags';
 import { NumberDisc } from '../stops/NumberDisc';
 import { splitAddress } from '../stops/splitAddress';
 import { Button, Card, layout, PressRow, Txt } from '../ui';
+import { StopButton } from './StopButton';
 import { useHandOff } from './useHandOff';
 
 interface Props {
@@ -58,13 +59,12 @@ export function CurrentStopCard({ visit, route, settled, onOpen, onSkip }: Props
           <Txt kind="caption">Window</Txt>
           <Txt kind="button">{showWindow(stop, route) ?? 'Any time'}</Txt>
         </View>
-        <Button
+        <StopButton
           look="outlined"
           tone="quiet"
           size="small"
           title="Skip"
-          disabled={!settled}
-          style={styles.skip}
+          settled={settled}
           onPress={onSkip}
         />
       </View>
@@ -99,5 +99,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   window: { flex: 1, paddingLeft: space.md },
-  skip: { opacity: 1 },
 });

@@ -1,7 +1,8 @@
 import type { Visit } from '@multistop/core/schedule';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { navigateTo } from '@/src/services/device/handOff';
 import { Button, layout } from '../ui';
+import { StopButton } from './StopButton';
 import type { Ending } from './useDriveActions';
 import { useHandOff } from './useHandOff';
 
@@ -16,7 +17,7 @@ interface Props {
 export function DriveButtons({ visit, settled, onArrive, onFinish }: Props) {
   const handOff = useHandOff();
   const arrived = visit.arrivedAt !== null;
-  const finish = (ending: Ending) => settled && onFinish(ending);
+  const shared = { size: 'large', settled, style: layout.fill } as const;
   return (
     <>
       <Button
@@ -25,30 +26,23 @@ export function DriveButtons({ visit, settled, onArrive, onFinish }: Props) {
         title="Navigate"
         onPress={() => handOff(navigateTo(visit.stop), 'navigation')}
       />
-      <View style={[layout.row, !settled && styles.untouchable]}>
-        <Button
-          {...OUTCOME}
+      <View style={layout.row}>
+        <StopButton
+          {...shared}
           look="outlined"
           title={arrived ? 'Arrived' : 'Arrive'}
           disabled={arrived}
           onPress={onArrive}
         />
-        <Button
-          {...OUTCOME}
+        <StopButton
+          {...shared}
           look="outlined"
           tone="failed"
           title="Failed"
-          onPress={() => finish('failed')}
+          onPress={() => onFinish('failed')}
         />
-        <Button {...OUTCOME} tone="done" title="Done" onPress={() => finish('done')} />
+        <StopButton {...shared} tone="done" title="Done" onPress={() => onFinish('done')} />
       </View>
     </>
   );
 }
-
-const OUTCOME = { size: 'large', style: layout.fill } as const;
-
-const styles = StyleSheet.create({
-  // Disabling the buttons between stops would take the keyboard's focus off them.
-  untouchable: { pointerEvents: 'none' },
-});
