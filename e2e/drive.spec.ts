@@ -27,7 +27,7 @@ test('check 10: Done on every stop completes the route, on buttons that never mo
     places.add(
       await driver
         .button('Done')
-        .evaluate((done) => `${done.offsetLeft} ${done.parentElement.getBoundingClientRect().y}`),
+        .evaluate((done) => JSON.stringify(done.parentElement.getBoundingClientRect())),
     );
     await driver.tap('Done');
   }
@@ -58,6 +58,7 @@ test('Arrive stays, a double tap counts once, and Failed and Skip advance', asyn
 
   await driver.button('Done').dblclick({ delay: 20 });
   await expect(driver.text('1 of 4 done')).toBeVisible();
+  expect(await page.evaluate(() => getSelection().toString())).toBe('');
   await snap(page, 'drive-undo');
   await driver.tap('Failed');
   await driver.tap('Skip');
