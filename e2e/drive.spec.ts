@@ -84,6 +84,20 @@ for (const [name, progress] of [
   });
 }
 
+test('a Done outlasts a reload in the same instant, with no server to restore it', async ({
+  driver,
+  page,
+}) => {
+  await planDay(driver, 4);
+  await driver.startDriving();
+  await page.route('**/sync*', (route) => route.abort());
+  for (const done of [1, 2, 3]) {
+    await page.evaluate(() => addEventListener('click', () => location.reload(), true));
+    await Promise.all([page.waitForEvent('load'), driver.tap('Done')]);
+    await expect(driver.text(`${done} of 4 done`)).toBeVisible();
+  }
+});
+
 test('numbers stay on their parcels through Make next and a late addition', async ({ driver }) => {
   const { spare } = await planDay(driver, 3);
   const titles = await driver.titles();

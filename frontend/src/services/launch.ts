@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { AppState } from 'react-native';
 import { onSessionEnded } from '@/src/api/client';
 import { fetchRegion } from '@/src/api/geography';
 import { dropTokens, loadTokens } from '@/src/api/tokens';
@@ -47,10 +46,7 @@ export async function launchApp() {
     void dropTokens();
   });
 
-  // Timers stop in the background, so don't leave a save waiting for one.
-  const leaving = AppState.addEventListener('change', () => void persistor.flush());
   const stops = [
-    () => leaving.remove(),
     watchConnection((online) => store.dispatch(connectionChanged(online))),
     followRegion(store),
     startPlanning(store),

@@ -134,6 +134,24 @@ it('reopens with all of a change or none of it, when killed between any two writ
   expect(seen.size).toBe(2);
 });
 
+it('saves a change without waiting for a timer', async () => {
+  const { store } = await openStore(keyValue);
+  addRoute(store, 3);
+  jest.clearAllTimers();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await restart()).toEqual(store.getState().replica);
+});
+
+it('saves a change while what the last one replaced is still being removed', async () => {
+  const { store } = await openStore(keyValue);
+  AsyncStorage.multiRemove = () => new Promise(() => {});
+  for (const routeId of Array.from({ length: 3 }, () => addRoute(store, 3))) {
+    finishFirst(store, routeId);
+    await jest.advanceTimersByTimeAsync(100);
+  }
+  expect(await restart()).toEqual(store.getState().replica);
+});
+
 it('shows a save that a full phone refused, and finishes it once there is room', async () => {
   const { store, persistor } = await openStore(keyValue);
   await persistor.flush();

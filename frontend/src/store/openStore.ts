@@ -21,7 +21,7 @@ export async function openStore(storage: KeyValueStore): Promise<OpenStore> {
     {
       key: 'root',
       version: STORE_VERSION,
-      whitelist: SAVED_SLICES,
+      whitelist: [...SAVED_SLICES],
       timeout: 0,
       serialize: false,
       getStoredState: async () => saved.state,
@@ -40,6 +40,19 @@ export async function openStore(storage: KeyValueStore): Promise<OpenStore> {
     devTools: false,
   });
   return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => resolve({ store, persistor }));
+    const persistor = persistStore(store, null, () => {
+      saveAtOnce({ store, persistor });
+      resolve({ store, persistor });
+    });
+  });
+}
+
+/** redux-persist saves on a timer, which fires after the screen has shown the change. */
+function saveAtOnce({ store, persistor }: OpenStore) {
+  let seen = store.getState();
+  store.subscribe(() => {
+    const before = seen;
+    seen = store.getState();
+    if (SAVED_SLICES.some((slice) => seen[slice] !== before[slice])) void persistor.flush();
   });
 }

@@ -17,7 +17,7 @@ const slices = combineReducers({
   sync: syncReducer,
 });
 
-export const SAVED_SLICES = ['session', 'replica', 'billing'];
+export const SAVED_SLICES = ['session', 'replica', 'billing'] as const;
 
 export const rootReducer: typeof slices = (state, action) =>
   slices(phoneCleared.match(action) ? { device: state?.device } : state, action);

@@ -88,8 +88,14 @@ export async function openShardFile(store: KeyValueStore) {
     }
     index = next;
     stored = shards;
-    await store.remove([...garbage]);
-    garbage.clear();
+    // The next save doesn't wait for this, and tries again if it fails.
+    removeGarbage().catch(() => {});
+  }
+
+  async function removeGarbage() {
+    const keys = [...garbage];
+    await store.remove(keys);
+    for (const key of keys) garbage.delete(key);
   }
 
   return { shards: saved, write };
