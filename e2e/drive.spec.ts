@@ -98,6 +98,24 @@ test('a Done outlasts a reload in the same instant, with no server to restore it
   }
 });
 
+test('a Done outlasts a reload while the save before it is still running', async ({
+  driver,
+  page,
+}) => {
+  await planDay(driver, 2);
+  await driver.startDriving();
+  await page.route('**/sync*', (route) => route.abort());
+  // As on a slow disk, the page doesn't hear that a write has ended.
+  await page.evaluate(() =>
+    Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set() {} }),
+  );
+  await driver.tap('Arrive');
+  await driver.tap('Done');
+  await expect(driver.text('1 of 2 done')).toBeVisible();
+  await page.reload();
+  await expect(driver.text('1 of 2 done')).toBeVisible();
+});
+
 test('numbers stay on their parcels through Make next and a late addition', async ({ driver }) => {
   const { spare } = await planDay(driver, 3);
   const titles = await driver.titles();

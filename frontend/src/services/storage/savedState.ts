@@ -1,5 +1,6 @@
 import { createMigrate, type MigrationManifest, type PersistedState } from 'redux-persist';
 import type { KeyValueStore } from './KeyValueStore';
+import { onPageClosing } from './pageClosing';
 import { openShardFile, type Shards } from './shardFile';
 import { fromShards, toShards, type Tree } from './stateShards';
 
@@ -18,30 +19,35 @@ export async function openSavedState(store: KeyValueStore, onSave: (failed: bool
   if (saved && saved._persist.version > STORE_VERSION) throw new NewerStoreError();
   const state = await createMigrate(MIGRATIONS)(saved, STORE_VERSION);
 
-  let unsaved: Shards | null = null;
+  let latest: Shards = file.shards;
+  let unsaved = false;
   let writing = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
 
   async function writeLatest() {
-    const shards = unsaved;
-    if (!shards) return;
-    unsaved = null;
+    if (!unsaved) return;
+    unsaved = false;
     clearTimeout(retry);
     try {
-      await file.write(shards);
+      await file.write(latest);
       onSave(false);
     } catch {
-      unsaved ??= shards;
+      unsaved = true;
       retry = setTimeout(enqueue, RETRY_MS);
       onSave(true);
     }
   }
   const enqueue = () => (writing = writing.then(writeLatest));
+  // A closing page never hears that the write before has ended, so it can't wait its turn.
+  onPageClosing(() => {
+    writing = Promise.all([writing, writeLatest()]).then(() => {});
+  });
 
   return {
     state,
     save(tree: Tree): Promise<void> {
-      unsaved = toShards(tree);
+      latest = toShards(tree);
+      unsaved = true;
       return enqueue();
     },
   };

@@ -59,14 +59,14 @@ export async function openShardFile(store: KeyValueStore) {
     return held === value || (held instanceof SavedJson && held.gave(value));
   };
 
-  // Pieces that a killed app left behind; they go after the next save.
-  const live = new Set([INDEX_KEY, ...liveKeys]);
-  const garbage = new Set(await ownKeys(store));
-  for (const key of live) garbage.delete(key);
+  // Includes pieces that a killed app left behind; they go after the next save.
+  const keysHeld = new Set(await ownKeys(store));
+  let { generation } = index;
+  let writesUnderWay = 0;
 
-  /** One call at a time. */
+  /** Calls may overlap if the store keeps their order: each builds only on a write that has ended. */
   async function write(shards: Shards): Promise<void> {
-    const next: Index = { generation: ++index.generation, shards: {} };
+    const next: Index = { generation: ++generation, shards: {} };
     const entries: Entry[] = [];
     for (const [name, value] of shards) {
       const at = index.shards[name];
@@ -78,24 +78,27 @@ export async function openShardFile(store: KeyValueStore) {
       const keys = pieceKeys(name, (next.shards[name] = [next.generation, pieces.length]));
       keys.forEach((key, piece) => entries.push([key, pieces[piece] ?? '']));
     }
-    if (entries.length === 0 && shards.size === stored.size) return;
+    if (writesUnderWay === 0 && entries.length === 0 && shards.size === stored.size) return;
 
-    for (const [key] of entries) garbage.add(key);
-    await store.setThen(entries, [INDEX_KEY, JSON.stringify(next)]);
-    for (const [key] of entries) garbage.delete(key);
-    for (const [name, at] of Object.entries(index.shards)) {
-      if (next.shards[name] !== at) pieceKeys(name, at).forEach((key) => garbage.add(key));
+    for (const [key] of entries) keysHeld.add(key);
+    writesUnderWay++;
+    try {
+      await store.setThen(entries, [INDEX_KEY, JSON.stringify(next)]);
+    } finally {
+      writesUnderWay--;
     }
     index = next;
     stored = shards;
-    // The next save doesn't wait for this, and tries again if it fails.
-    removeGarbage().catch(() => {});
+    if (writesUnderWay === 0) removeUnlisted();
   }
 
-  async function removeGarbage() {
-    const keys = [...garbage];
-    await store.remove(keys);
-    for (const key of keys) garbage.delete(key);
+  /** The next save doesn't wait for this, and tries again if it fails. */
+  function removeUnlisted() {
+    const listedNow = Object.entries(index.shards).flatMap(([name, at]) => pieceKeys(name, at));
+    const live = new Set([INDEX_KEY, ...listedNow]);
+    const unlisted = [...keysHeld].filter((key) => !live.has(key));
+    for (const key of unlisted) keysHeld.delete(key);
+    store.remove(unlisted).catch(() => unlisted.forEach((key) => keysHeld.add(key)));
   }
 
   return { shards: saved, write };

@@ -1,0 +1,2 @@
+export const onPageClosing = (listener: () => void) =>
+  window.addEventListener('pagehide', listener);
