@@ -63,3 +63,25 @@ test('a second tab takes over without losing what the first saved', async ({ dri
   await expect(second.getByText('Open in another tab')).toBeVisible();
   await expect(driver.button('Optimize')).toBeVisible();
 });
+
+test('a second tab waits for a save that full storage has refused', async ({
+  driver,
+  page,
+  context,
+}) => {
+  await context.route('**/sync*', (route) => route.abort());
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.freeStorage = () => (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await driver.newRoute('First tab');
+  const second = await context.newPage();
+  await second.goto(driver.backend.url);
+  await expect(driver.text(/Free some storage/)).toBeVisible();
+  await page.evaluate(() => window.freeStorage());
+  await expect(second.getByTestId('route-card')).toContainText('First tab');
+  await expect(driver.button('Use it here')).toBeVisible();
+});

@@ -13,17 +13,12 @@ export function useLaunch() {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    let opened = false;
     const launching: ReturnType<typeof launchApp> = claimStorage(async () => {
       const app = await launching.catch(() => null);
-      if (opened) setLaunch({ problem: 'elsewhere' });
-      await app?.shutDown();
+      await app?.shutDown(() => setLaunch({ problem: 'elsewhere' }));
     }).then(launchApp);
     launching.then(
-      ({ store }) => {
-        opened = true;
-        setLaunch({ store });
-      },
+      ({ store }) => setLaunch({ store }),
       (error) => setLaunch({ problem: error instanceof NewerStoreError ? 'newer' : 'unreadable' }),
     );
   }, [attempt]);

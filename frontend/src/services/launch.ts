@@ -4,7 +4,7 @@ import { fetchRegion } from '@/src/api/geography';
 import { dropTokens, loadTokens } from '@/src/api/tokens';
 import { followTokens } from '@/src/store/account';
 import { connectionChanged } from '@/src/store/device';
-import { openStore } from '@/src/store/openStore';
+import { openStore, untilSaved } from '@/src/store/openStore';
 import { regionLoaded, selectReachableAccount, sessionRefused } from '@/src/store/session';
 import type { AppStore } from '@/src/store/types';
 import { startBilling } from './billing';
@@ -54,10 +54,13 @@ export async function launchApp() {
     startBilling(store),
   ];
 
-  async function shutDown() {
+  /** Stays in use while a save is failing, as its banner says what to do. */
+  async function shutDown(onStopping: () => void) {
+    await untilSaved({ store, persistor });
+    onStopping();
     for (const stop of stops) stop();
     persistor.pause();
-    await persistor.flush();
+    await untilSaved({ store, persistor });
   }
   return { store, shutDown };
 }

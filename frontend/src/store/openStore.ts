@@ -47,6 +47,19 @@ export async function openStore(storage: KeyValueStore): Promise<OpenStore> {
   });
 }
 
+/** Waits out a full storage too, however long the save is retried. */
+export async function untilSaved({ store, persistor }: OpenStore): Promise<void> {
+  await persistor.flush();
+  if (!store.getState().device.saveFailed) return;
+  await new Promise<void>((resolve) => {
+    const stop = store.subscribe(() => {
+      if (store.getState().device.saveFailed) return;
+      stop();
+      resolve();
+    });
+  });
+}
+
 /** redux-persist saves on a timer, which fires after the screen has shown the change. */
 function saveAtOnce({ store, persistor }: OpenStore) {
   let seen = store.getState();
