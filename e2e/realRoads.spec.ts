@@ -27,6 +27,7 @@ test('25 real addresses are searched, optimized and driven, across a restart', a
   const visited = [];
   for (let done = 0; done < 25; done++) {
     await expect(driver.text(`${done} of 25 done`)).toBeVisible();
+    await expect(driver.button('Done')).toBeEnabled();
     visited.push(await title.textContent());
     if (done === 12) {
       await snap(page, 'queens-drive');

@@ -66,6 +66,7 @@ function saveAtOnce({ store, persistor }: OpenStore) {
   store.subscribe(() => {
     const before = seen;
     seen = store.getState();
+    // A flush is itself an action, so flushing on every action would never end.
     if (SAVED_SLICES.some((slice) => seen[slice] !== before[slice])) void persistor.flush();
   });
 }

@@ -20,6 +20,9 @@ type Index = z.infer<typeof indexSchema>;
 const pieceKeys = (name: string, [generation, pieces]: [number, number]) =>
   Array.from({ length: pieces }, (_, piece) => `${PREFIX}${name}:${generation}:${piece}`);
 
+const listedKeys = (index: Index) =>
+  Object.entries(index.shards).flatMap(([name, at]) => pieceKeys(name, at));
+
 function cut(text: string): string[] {
   const pieces: string[] = [];
   for (let from = 0; from < text.length;) {
@@ -43,15 +46,13 @@ export async function openShardFile(store: KeyValueStore) {
     ? indexSchema.parse(JSON.parse(indexText))
     : { generation: 0, shards: {} };
 
-  const listed = Object.entries(index.shards).map(([name, at]) => ({
-    name,
-    keys: pieceKeys(name, at),
-  }));
-  const liveKeys = listed.flatMap(({ keys }) => keys);
-  const texts = await store.getMany(liveKeys);
+  const texts = await store.getMany(listedKeys(index));
   if (texts.includes(null)) throw new Error('Part of the saved data is missing.');
   const saved = new Map(
-    listed.map(({ name, keys }) => [name, new SavedJson(texts.splice(0, keys.length).join(''))]),
+    Object.entries(index.shards).map(([name, [, pieces]]) => [
+      name,
+      new SavedJson(texts.splice(0, pieces).join('')),
+    ]),
   );
   let stored: Shards = saved;
   const isStored = (name: string, value: unknown) => {
@@ -94,8 +95,7 @@ export async function openShardFile(store: KeyValueStore) {
 
   /** The next save doesn't wait for this, and tries again if it fails. */
   function removeUnlisted() {
-    const listedNow = Object.entries(index.shards).flatMap(([name, at]) => pieceKeys(name, at));
-    const live = new Set([INDEX_KEY, ...listedNow]);
+    const live = new Set([INDEX_KEY, ...listedKeys(index)]);
     const unlisted = [...keysHeld].filter((key) => !live.has(key));
     for (const key of unlisted) keysHeld.delete(key);
     store.remove(unlisted).catch(() => unlisted.forEach((key) => keysHeld.add(key)));
